@@ -1,0 +1,63 @@
+// Finding a place, and what the service offers there.
+import { z } from 'zod';
+import type { EndpointTable } from '../endpoint';
+import { LIMITS } from '../rules/limits';
+import { citySchema, vehicleKindSchema } from '../schemas/cities';
+import {
+  latLngQuery,
+  noInput,
+  pointSchema,
+  textField,
+} from '../schemas/fields';
+import { nearbyCarSchema, placeSchema } from '../schemas/places';
+
+export const placeEndpoints = {
+  searchPlaces: {
+    summary: 'Places that match a text, best first',
+    method: 'get',
+    path: '/places',
+    access: 'passenger',
+    input: latLngQuery.partial().extend({ q: textField(LIMITS.searchLength) }),
+    reply: z.array(placeSchema),
+  },
+  getPlaceAt: {
+    summary: 'A name for a point that a driver can use',
+    method: 'get',
+    path: '/places/at',
+    access: 'passenger',
+    input: latLngQuery,
+    reply: placeSchema,
+  },
+  listRecentPlaces: {
+    summary: 'Where her latest trips went',
+    method: 'get',
+    path: '/places/recent',
+    access: 'passenger',
+    input: noInput,
+    reply: z.array(pointSchema),
+  },
+  getCityAt: {
+    summary: 'The active city at a point, or null outside all of them',
+    method: 'get',
+    path: '/cities/at',
+    access: 'passenger',
+    input: latLngQuery,
+    reply: citySchema.nullable(),
+  },
+  listVehicleTypes: {
+    summary: 'The active vehicle types at a point, with tariffs',
+    method: 'get',
+    path: '/vehicle-types',
+    access: 'passenger',
+    input: latLngQuery,
+    reply: z.array(vehicleKindSchema),
+  },
+  listNearbyCars: {
+    summary: 'Free cars around a point',
+    method: 'get',
+    path: '/nearby-cars',
+    access: 'passenger',
+    input: latLngQuery,
+    reply: z.array(nearbyCarSchema),
+  },
+} as const satisfies EndpointTable;

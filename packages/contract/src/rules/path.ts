@@ -1,0 +1,82 @@
+// A route's line, measured once so that a car can be placed along it cheaply.
+import polyline from '@mapbox/polyline';
+import {
+  headingBetween,
+  metresBetween,
+  offsetM,
+  pointBetween,
+  type LatLng,
+} from './geo';
+
+const PRECISION = 6;
+
+export const decodeLine = (encoded: string): LatLng[] =>
+  polyline.decode(encoded, PRECISION).map(([lat, lng]) => ({ lat, lng }));
+
+export const encodeLine = (points: LatLng[]): string =>
+  polyline.encode(
+    points.map(({ lat, lng }) => [lat, lng]),
+    PRECISION
+  );
+
+interface Stretch {
+  from: LatLng;
+  to: LatLng;
+  startM: number;
+  lengthM: number;
+}
+
+export class RoutePath {
+  readonly points: LatLng[];
+  readonly lengthM: number = 0;
+  private readonly stretches: Stretch[] = [];
+
+  constructor(encoded: string) {
+    this.points = decodeLine(encoded);
+    for (const [index, to] of this.points.entries()) {
+      const from = this.points[index - 1] ?? to;
+      const lengthM = metresBetween(from, to);
+      this.stretches.push({ from, to, startM: this.lengthM, lengthM });
+      this.lengthM += lengthM;
+    }
+  }
+
+  /** How far along the line a point is, and how far off it. */
+  locate(point: LatLng): { alongM: number; offM: number } {
+    let best = { alongM: 0, offM: Infinity };
+    for (const { from, to, startM, lengthM } of this.stretches) {
+      const [x, y] = offsetM(from, point);
+      const [dx, dy] = offsetM(from, to);
+      const projected = lengthM && (x * dx + y * dy) / lengthM ** 2;
+      const share = Math.min(1, Math.max(0, projected));
+      const offM = Math.sqrt((x - dx * share) ** 2 + (y - dy * share) ** 2);
+      if (offM < best.offM) best = { alongM: startM + lengthM * share, offM };
+    }
+    return best;
+  }
+
+  /** Where a car is, and which way it faces, after so many metres. */
+  at(alongM: number): LatLng & { heading: number } {
+    const stretch = this.stretches[this.indexAt(alongM)];
+    if (!stretch) throw new RangeError('The route has no points');
+    const { from, to, startM, lengthM } = stretch;
+    const share = Math.min(1, lengthM && (alongM - startM) / lengthM);
+    return {
+      ...pointBetween(from, to, Math.max(0, share)),
+      heading: headingBetween(from, to),
+    };
+  }
+
+  /** What is left of the line for a car at this point. */
+  ahead(car: LatLng): LatLng[] {
+    const { alongM } = this.locate(car);
+    return [this.at(alongM), ...this.points.slice(this.indexAt(alongM))];
+  }
+
+  private indexAt(alongM: number): number {
+    const index = this.stretches.findIndex(
+      ({ startM, lengthM }) => alongM < startM + lengthM
+    );
+    return index === -1 ? this.stretches.length - 1 : index;
+  }
+}

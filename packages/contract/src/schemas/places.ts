@@ -1,0 +1,36 @@
+// Named places, the roads between them and the cars on those roads.
+import { z } from 'zod';
+import { latLngSchema } from './fields';
+
+export const placeSchema = latLngSchema.extend({
+  name: z.string(),
+  /** What tells it from its namesakes: street, neighbourhood, city. */
+  address: z.string(),
+  kind: z.enum([
+    'landmark',
+    'station',
+    'street',
+    'corner',
+    'address',
+    'neighbourhood',
+  ]),
+});
+export type Place = z.infer<typeof placeSchema>;
+
+export const roadRouteSchema = z.object({
+  /** An encoded polyline with six decimals. */
+  polyline: z.string(),
+  distanceM: z.int(),
+  /** Allows for traffic. */
+  durationS: z.int(),
+});
+export type RoadRoute = z.infer<typeof roadRouteSchema>;
+
+export const poseSchema = latLngSchema.extend({
+  heading: z.int().min(0).max(359),
+});
+export type Pose = z.infer<typeof poseSchema>;
+
+/** A free car. Its key changes every few minutes, so no one can be trailed. */
+export const nearbyCarSchema = poseSchema.extend({ key: z.string() });
+export type NearbyCar = z.infer<typeof nearbyCarSchema>;
