@@ -1,0 +1,12 @@
+// Migrations in order. A released one is never edited: add another.
+import { accounts } from './010-accounts';
+import { cities } from './020-cities';
+import { map } from './030-map';
+import { trips } from './040-trips';
+
+export const MIGRATIONS: Record<string, string> = {
+  '010-accounts': accounts,
+  '020-cities': cities,
+  '030-map': map,
+  '040-trips': trips,
+};

@@ -1,0 +1,17 @@
+// Every model, defined on one connection.
+import type { Sequelize } from 'sequelize';
+import { defineAccountModels } from './accounts';
+import { defineCityModels } from './cities';
+import { defineDriverModels } from './drivers';
+import { definePaymentModels } from './payments';
+import { defineTripModels } from './trips';
+
+export const defineModels = (sequelize: Sequelize) => ({
+  ...defineAccountModels(sequelize),
+  ...defineCityModels(sequelize),
+  ...defineDriverModels(sequelize),
+  ...definePaymentModels(sequelize),
+  ...defineTripModels(sequelize),
+});
+
+export type Models = ReturnType<typeof defineModels>;

@@ -1,0 +1,12 @@
+// What the server needs of an SMS gateway.
+
+export interface TextMessage {
+  /** E.164. */
+  to: string;
+  text: string;
+}
+
+export interface SmsGateway {
+  /** Resolves once the gateway has taken the message. */
+  send(message: TextMessage): Promise<void>;
+}

@@ -1,0 +1,17 @@
+// Deletes what has expired and no one will ask for again.
+import { addSeconds, DAY_S } from '@ohtli/contract';
+import type { Context } from '../services/context';
+
+// A quote outlives its expiry, so that asking with it gets a fresh fare.
+const KEPT_S = 2 * DAY_S;
+
+const DELETIONS = [
+  'delete from quotes where expires_at < $1',
+  'delete from sign_in_codes where expires_at < $1',
+  'delete from quotas where resets_at < $1',
+];
+
+export async function tidyUp(ctx: Context): Promise<void> {
+  const before = addSeconds(ctx.clock.now(), -KEPT_S);
+  for (const sql of DELETIONS) await ctx.db.rows(sql, [before]);
+}

@@ -1,0 +1,22 @@
+// A city as the app sees it.
+import type { LatLng, ServiceCity } from '@ohtli/contract';
+import type { CityRow } from '../../database/models/cities';
+import { utcOffsetMin } from '../../utils/zones';
+import type { Context } from '../context';
+
+export function describeCity(city: CityRow, now: Date): ServiceCity {
+  const { id, name, timezone, paymentKinds, safetyNotice } = city;
+  return {
+    id,
+    name,
+    timezone,
+    paymentKinds,
+    safetyNotice,
+    utcOffsetMin: utcOffsetMin(timezone, now),
+  };
+}
+
+export function describeCityAt(ctx: Context, point: LatLng) {
+  const city = ctx.cities.at(point);
+  return city ? describeCity(city, ctx.clock.now()) : null;
+}

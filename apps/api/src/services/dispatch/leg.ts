@@ -1,0 +1,28 @@
+// Follows a car along its route, so an ETA needs no routing call.
+import { RoutePath, type CarPosition, type RoadRoute } from '@ohtli/contract';
+import type { Fix } from '../../database/queries/positions';
+import type { Dated } from '../../utils/dated';
+
+export class Leg {
+  private readonly path: RoutePath;
+
+  constructor(
+    readonly tripId: string,
+    private readonly route: RoadRoute
+  ) {
+    this.path = new RoutePath(route.polyline);
+  }
+
+  /** What is left to drive, and how far the car is from the route. */
+  measure(fix: Fix): { position: Dated<CarPosition>; offM: number } {
+    const { alongM, offM } = this.path.locate(fix);
+    const left = this.path.lengthM && 1 - alongM / this.path.lengthM;
+    const position = {
+      ...fix,
+      tripId: this.tripId,
+      distanceM: Math.round(this.route.distanceM * left),
+      etaS: Math.round(this.route.durationS * left),
+    };
+    return { position, offM };
+  }
+}

@@ -1,0 +1,84 @@
+// What this server remembers of the cars that report to it, so that a position
+// costs no query.
+import type { RoadRoute } from '@ohtli/contract';
+import { LRUCache } from 'lru-cache';
+import type { Db } from '../../database/connection';
+import {
+  saveSightings,
+  storedFix,
+  type Fix,
+  type Sighting,
+} from '../../database/queries/positions';
+import { Leg } from './leg';
+
+export interface Track {
+  fix?: Fix;
+  reroutedAt?: Date;
+  /** Resolves to nothing for a driver with no trip. */
+  leg?: Promise<Leg | undefined>;
+}
+
+const CURRENT_LEG =
+  'select id, leg from trips where driver_id = $1 and ended_at is null';
+
+// Enough to outlast a short database outage without growing for ever.
+const MOST_UNSAVED = 200_000;
+
+export class Tracker {
+  private readonly tracks = new LRUCache<string, Track>({
+    max: 50_000,
+    memoMethod: () => ({}),
+  });
+  private unsaved: Sighting[] = [];
+
+  constructor(private readonly db: Db) {}
+
+  trackOf(driverId: string): Track {
+    return this.tracks.memo(driverId);
+  }
+
+  legOf(driverId: string): Promise<Leg | undefined> {
+    const track = this.trackOf(driverId);
+    track.leg ??= this.db
+      .rows<{ id: string; leg: RoadRoute }>(CURRENT_LEG, [driverId])
+      .then(
+        ([trip]) => trip && new Leg(trip.id, trip.leg),
+        (error: unknown) => {
+          this.forgetLeg(driverId);
+          throw error;
+        }
+      );
+    return track.leg;
+  }
+
+  forgetLeg(driverId: string): void {
+    delete this.tracks.peek(driverId)?.leg;
+  }
+
+  forgetAllLegs(): void {
+    for (const driverId of this.tracks.keys()) this.forgetLeg(driverId);
+  }
+
+  /** The car may report to another server, so the stored fix may be newer. */
+  async latestFix(driverId: string): Promise<Fix | undefined> {
+    const stored = await storedFix(this.db, driverId);
+    const local = this.tracks.peek(driverId)?.fix;
+    return local && (!stored || local.at > stored.at) ? local : stored;
+  }
+
+  note(sighting: Sighting): void {
+    this.unsaved.push(sighting);
+  }
+
+  async save(): Promise<void> {
+    const batch = this.unsaved;
+    if (batch.length === 0) return;
+    this.unsaved = [];
+    try {
+      await saveSightings(this.db, batch);
+    } catch (error) {
+      this.unsaved = [...batch, ...this.unsaved].slice(-MOST_UNSAVED);
+      throw error;
+    }
+  }
+}

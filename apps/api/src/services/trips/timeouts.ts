@@ -1,0 +1,43 @@
+// No trip waits for ever: not for its hour, a driver, or a silent car.
+import { WAITS } from '@ohtli/contract';
+import { cancelForDriver } from './cancellation';
+import { tripDeadline } from './deadline';
+import { reviseTrip } from './locked-trip';
+import { moveTrip } from './move-trip';
+
+const actor = 'system';
+
+export const dispatchDueBookings = tripDeadline(
+  `status = 'scheduled' and deadline_at <= $1`,
+  (ctx, trip, tx) => moveTrip(ctx, trip, { to: 'searching', actor }, tx)
+);
+
+export const giveUpSearches = tripDeadline(
+  `status = 'searching' and deadline_at <= $1`,
+  (ctx, trip, tx) => moveTrip(ctx, trip, { to: 'no_driver', actor }, tx)
+);
+
+// Accepting, arriving and starting are signs of life too.
+function driverSilentFor(seconds: number) {
+  const since = `$1::timestamptz - interval '${seconds} seconds'`;
+  return `ended_at is null
+    and greatest(driver_assigned_at, driver_arrived_at, in_progress_at) <= ${since}
+    and driver_id in (
+      select driver_id from driver_positions where heard_at <= ${since})`;
+}
+
+export const dropSilentDrivers = tripDeadline(
+  `status in ('driver_assigned', 'driver_arrived')
+    and ${driverSilentFor(WAITS.silenceBeforePickup)}`,
+  (ctx, trip, tx) =>
+    cancelForDriver(ctx, trip, { actor, note: 'driver_silent' }, tx)
+);
+
+export const flagStalledRides = tripDeadline(
+  `status = 'in_progress' and stalled_at is null
+    and ${driverSilentFor(WAITS.silenceDuringRide)}`,
+  async (ctx, trip, tx) => {
+    await reviseTrip(ctx, trip, { stalledAt: ctx.clock.now() }, tx);
+    ctx.log.warn({ tripId: trip.id }, 'A driver went silent during a ride');
+  }
+);
