@@ -1,0 +1,6 @@
+// Phones to try the app with. Each gets a real code, in the SMS inbox.
+
+export const TEST_LOGINS = [
+  { phone: '55 5000 0001', name: 'Ana Torres', note: 'has a profile' },
+  { phone: '55 5000 0002', note: 'signs up' },
+];

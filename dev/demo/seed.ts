@@ -1,0 +1,33 @@
+// Fills an empty database with the demo's cities and test logins.
+import type { Context } from '@ohtli/api/services/context';
+import { openAccount } from '@ohtli/api/services/accounts/sessions';
+import { phoneField } from '@ohtli/contract';
+import { DEMO_CITIES } from './cities';
+import { TEST_LOGINS } from './logins';
+
+export async function seedDemo(ctx: Context): Promise<void> {
+  const { db } = ctx;
+  await db.transaction(async (transaction) => {
+    await db.rows('lock table cities in exclusive mode', [], transaction);
+    if ((await db.cities.count({ transaction })) > 0) return;
+
+    for (const { vehicleTypes, ...details } of DEMO_CITIES) {
+      const city = await db.cities.create(details, { transaction });
+      await db.vehicleTypes.bulkCreate(
+        vehicleTypes.map((type) => ({ ...type, cityId: city.id })),
+        { transaction }
+      );
+    }
+    for (const { phone, name } of TEST_LOGINS) {
+      if (!name) continue;
+      const user = await openAccount(
+        ctx,
+        phoneField.parse(phone),
+        'es',
+        transaction
+      );
+      await user.update({ name }, { transaction });
+    }
+  });
+  await ctx.cities.load();
+}

@@ -1,0 +1,15 @@
+// What a dev server lets its panel and the tests reach.
+import type { Context } from '@ohtli/api/services/context';
+import type { Fleet } from '../stand-ins/server/fleet/fleet';
+import type { SmsInbox } from '../stand-ins/server/sms-inbox';
+
+export interface DevControls {
+  /** On loopback. */
+  url: string;
+  ctx: Context;
+  sms: SmsInbox;
+  fleet: Fleet;
+  /** Moves the clock, and resolves after what fell due has run. */
+  advance(seconds: number): Promise<void>;
+  close(): Promise<void>;
+}

@@ -1,0 +1,26 @@
+// The settings of a dev server: what the developer set, over safe defaults.
+import { join } from 'node:path';
+import type { Environment } from '@ohtli/api/config/settings';
+import { config } from 'dotenv';
+
+export const PROJECT_ROOT = join(import.meta.dirname, '../..');
+
+const DEFAULTS = {
+  DATABASE_URL: 'postgres://localhost/ohtli_dev',
+  MAP_DIR: join(PROJECT_ROOT, '.maps'),
+  PORT: '3000',
+  HASH_KEY: 'a key for development, and for nothing else',
+  PARTNER_KEY: 'dev-partner-key-dev-partner-key-dev',
+  LOG_LEVEL: 'warn',
+};
+
+export function devEnvironment(
+  overrides: Environment = {}
+): Environment & typeof DEFAULTS {
+  config({ path: join(PROJECT_ROOT, '.env'), quiet: true });
+  const chosen = Object.entries({ ...process.env, ...overrides }).filter(
+    ([, value]) => value
+  );
+  const environment = { ...DEFAULTS, ...Object.fromEntries(chosen) };
+  return { PUBLIC_URL: `http://localhost:${environment.PORT}`, ...environment };
+}

@@ -1,0 +1,52 @@
+// A real server on a throwaway database, with the demo map and cities.
+import { cp } from 'node:fs/promises';
+import type { Environment } from '@ohtli/api/config/settings';
+import { createDatabase } from '../../dev/server/databases';
+import { startDevServer } from '../../dev/server/dev-server';
+import { prepareDatabase } from '../../dev/server/prepare';
+import { scratchEnvironment } from '../../dev/server/scratch';
+
+/** Under `npm test` it is copied from a template. Alone, it imports the map. */
+export async function testDatabase(settings: Environment = {}) {
+  const scratch = await scratchEnvironment({
+    LOG_LEVEL: 'error',
+    REQUESTS_PER_MINUTE: '100000',
+    ...settings,
+  });
+  const { TEMPLATE_DATABASE_URL, TEMPLATE_MAP_DIR } = process.env;
+  if (TEMPLATE_DATABASE_URL && TEMPLATE_MAP_DIR && !settings.MAP_FILE) {
+    await createDatabase(
+      scratch.environment.DATABASE_URL,
+      TEMPLATE_DATABASE_URL
+    );
+    await cp(TEMPLATE_MAP_DIR, scratch.environment.MAP_DIR, {
+      recursive: true,
+    });
+  } else {
+    await prepareDatabase(scratch.environment);
+  }
+  return scratch;
+}
+
+/** The simulated fleet starts off. */
+export async function startTestServer(settings: Environment = {}) {
+  const { environment, discard } = await testDatabase(settings);
+  const server = {
+    ...(await startDevServer(environment)),
+    environment,
+    async restart() {
+      await server.close();
+      Object.assign(
+        server,
+        await startDevServer(environment, { sms: server.sms })
+      );
+    },
+    async stop() {
+      await server.close();
+      await discard();
+    },
+  };
+  return server;
+}
+
+export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
