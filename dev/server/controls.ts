@@ -1,6 +1,7 @@
 // What a dev server lets its panel and the tests reach.
 import type { Context } from '@ohtli/api/services/context';
 import type { Fleet } from '../stand-ins/server/fleet/fleet';
+import type { MailInbox } from '../stand-ins/server/mail-inbox';
 import type { SmsInbox } from '../stand-ins/server/sms-inbox';
 
 export interface DevControls {
@@ -8,6 +9,7 @@ export interface DevControls {
   url: string;
   ctx: Context;
   sms: SmsInbox;
+  mail: MailInbox;
   fleet: Fleet;
   /** Moves the clock, and resolves after what fell due has run. */
   advance(seconds: number): Promise<void>;

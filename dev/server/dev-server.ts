@@ -5,11 +5,13 @@ import {
   serverSettings,
   type Environment,
 } from '@ohtli/api/config/settings';
+import { smtpMail } from '@ohtli/api/gateways/smtp';
 import { createLog } from '@ohtli/api/utils/log';
 import { Router } from 'express';
 import { seedDemo } from '../demo/seed';
 import { Fleet } from '../stand-ins/server/fleet/fleet';
 import type { FleetOrders } from '../stand-ins/server/fleet/orders';
+import { MailInbox } from '../stand-ins/server/mail-inbox';
 import { MovableClock } from '../stand-ins/server/movable-clock';
 import { SmsInbox } from '../stand-ins/server/sms-inbox';
 import type { DevControls } from './controls';
@@ -28,11 +30,13 @@ export async function startDevServer(
 ): Promise<DevControls> {
   const settings = readSettings(serverSettings, environment);
   const clock = new MovableClock();
+  const mail = await MailInbox.start();
   const server = await createOhtli({
     settings,
     log: createLog(settings.LOG_LEVEL),
     clock,
     sms,
+    mail: smtpMail(mail.settings),
   });
   const { ctx } = server;
   await restoreClock(ctx.db, clock);
@@ -44,11 +48,13 @@ export async function startDevServer(
     url,
     ctx,
     sms,
+    mail,
     fleet,
     advance: (seconds) => advanceClock(server, clock, seconds),
     async close() {
       await fleet.stop();
       await server.close();
+      await mail.close();
     },
   };
 

@@ -16,6 +16,7 @@ const inboxQuery = z.object({
     .pipe(phoneField)
     .optional(),
 });
+const mailQuery = z.object({ to: z.string().optional() });
 const jump = z.object({
   advanceS: z
     .number()
@@ -38,6 +39,11 @@ export function devRoutes(dev: DevControls): Router {
     .get('/sms', (request, response) => {
       response.json({
         data: dev.sms.sentTo(checked(inboxQuery, request.query).to),
+      });
+    })
+    .get('/mail', (request, response) => {
+      response.json({
+        data: dev.mail.sentTo(checked(mailQuery, request.query).to),
       });
     })
     .post('/clock', async (request, response) => {

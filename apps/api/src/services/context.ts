@@ -5,6 +5,7 @@ import type { Bus } from '../database/bus';
 import type { Db } from '../database/connection';
 import type { JobQueue } from '../database/job-queue';
 import type { Clock } from '../gateways/clock';
+import type { MailGateway } from '../gateways/mail';
 import type { SmsGateway } from '../gateways/sms';
 import type { StreetMap } from '../maps/street-map';
 import type { Background } from '../utils/background';
@@ -17,6 +18,7 @@ export interface ServerParts {
   log: Logger;
   clock: Clock;
   sms: SmsGateway;
+  mail: MailGateway;
 }
 
 export interface Context extends ServerParts {

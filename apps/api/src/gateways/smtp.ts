@@ -1,0 +1,31 @@
+// Sends mail through the SMTP server named in the settings.
+import { createTransport } from 'nodemailer';
+import { z } from 'zod';
+import type { MailGateway } from './mail';
+
+export const smtpSettings = z.object({
+  SMTP_URL: z.url({
+    protocol: /^smtps?$/,
+    error: "must be the mail server's address, as smtps://user:password@host",
+  }),
+  MAIL_FROM: z.email(),
+});
+
+const PATIENCE_MS = 10_000;
+
+export function smtpMail(settings: z.infer<typeof smtpSettings>): MailGateway {
+  const transport = createTransport(
+    {
+      url: settings.SMTP_URL,
+      connectionTimeout: PATIENCE_MS,
+      greetingTimeout: PATIENCE_MS,
+      socketTimeout: PATIENCE_MS,
+    },
+    { from: { name: 'Ohtli', address: settings.MAIL_FROM } }
+  );
+  return {
+    async send(mail) {
+      await transport.sendMail(mail);
+    },
+  };
+}
