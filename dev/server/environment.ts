@@ -11,6 +11,11 @@ const DEFAULTS = {
   PORT: '3000',
   HASH_KEY: 'a key for development, and for nothing else',
   PARTNER_KEY: 'dev-partner-key-dev-partner-key-dev',
+  OPERATOR_PHONE: '+525555550100',
+  OPERATOR_EMAIL: 'guardia@ohtli.example',
+  RELAY_PHONE: '+525555550199',
+  EXCHANGE_KEY: 'dev-exchange-key-dev-exchange-key',
+  WEB_DIR: join(PROJECT_ROOT, 'apps/web/dist'),
   LOG_LEVEL: 'warn',
 };
 

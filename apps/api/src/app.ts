@@ -14,6 +14,7 @@ import { requestLog } from './middleware/request-log';
 import { serveSockets } from './realtime/socket-server';
 import { apiRoutes } from './routes/api.routes';
 import { healthRoutes } from './routes/health.routes';
+import { pageRoutes } from './routes/pages.routes';
 import { tileRoutes } from './routes/tiles.routes';
 import type { Context, ServerParts } from './services/context';
 import { closeContext, openContext } from './services/open-context';
@@ -41,6 +42,7 @@ function buildApp(ctx: Context, front?: RequestHandler) {
   app.use(apiRoutes(ctx));
   app.use(healthRoutes(ctx));
   app.use(tileRoutes(ctx));
+  app.use(pageRoutes(ctx));
   app.use((_request, _response, next) => next(new Refusal('not_found')));
   app.use(sendRefusal(ctx.log));
   return app;

@@ -39,11 +39,14 @@ export interface RefusalBody {
   [detail: string]: unknown;
 }
 
-export const hasBody = ({ method }: Endpoint): boolean =>
+export const hasBody = ({ method }: Pick<Endpoint, 'method'>): boolean =>
   method !== 'get' && method !== 'delete';
 
 /** Shaped as an axios request. */
-export function requestFor(endpoint: Endpoint, input: object = {}) {
+export function requestFor(
+  endpoint: Pick<Endpoint, 'method' | 'path'>,
+  input: object = {}
+) {
   const fields = new Map<string, unknown>(Object.entries(input));
   const path = endpoint.path.replace(/:(\w+)/g, (_, name: string) => {
     const value = String(fields.get(name));

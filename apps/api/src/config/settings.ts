@@ -1,4 +1,5 @@
 // The server's settings, read from the environment and checked at start.
+import { emailField, phoneField } from '@ohtli/contract';
 import { z } from 'zod';
 import { SetupError } from '../errors/setup-error';
 
@@ -19,6 +20,14 @@ export const serverSettings = storageSettings.extend({
   PUBLIC_URL: z.url().transform((url) => url.replace(/\/+$/, '')),
   HASH_KEY: secret,
   PARTNER_KEY: secret,
+  /** The operator on call, who is told of every safety alert. */
+  OPERATOR_PHONE: phoneField,
+  OPERATOR_EMAIL: emailField,
+  /** The number of the operator's phone exchange, and its password with us. */
+  RELAY_PHONE: phoneField,
+  EXCHANGE_KEY: secret,
+  /** Where the public pages were built. */
+  WEB_DIR: z.string().default('apps/web/dist'),
   REQUESTS_PER_MINUTE: z.coerce.number().int().positive().default(300),
   PROXY_HOPS: z.coerce.number().int().min(0).default(0),
   LOG_LEVEL: z.enum(['info', 'warn', 'error', 'silent']).default('info'),

@@ -7,6 +7,6 @@ export interface TextMessage {
 }
 
 export interface SmsGateway {
-  /** Resolves once the gateway has taken the message. */
-  send(message: TextMessage): Promise<void>;
+  /** Resolves once the gateway has taken the message. Urgent ones go first. */
+  send(message: TextMessage, options?: { urgent?: boolean }): Promise<void>;
 }

@@ -13,6 +13,9 @@ export const LIMITS = {
   bookings: 10,
   pageSize: 20,
   codeDigits: 6,
+  pinDigits: 4,
+  wrongPins: 5,
+  linksPerTrip: 50,
 } as const;
 
 export const MINUTE_S = 60;
@@ -34,4 +37,9 @@ export const WAITS = {
   silenceWhileFree: 30,
   silenceBeforePickup: 3 * MINUTE_S,
   silenceDuringRide: 10 * MINUTE_S,
+  standstill: 8 * MINUTE_S,
+  checkInAnswer: 3 * MINUTE_S,
+  watcherQuestion: 2 * MINUTE_S,
+  safeArrival: 5 * MINUTE_S,
+  linkAfterTrip: HOUR_S,
 } as const;

@@ -103,8 +103,20 @@ export const tripSchema = tripSummarySchema.extend({
   leg: roadRouteSchema.nullable(),
   position: carPositionSchema.nullable(),
   driverCancellations: z.int(),
+  /** She tells it to the driver, who can't start without it. */
+  boardingPin: z.string().nullable(),
+  /** When someone was first given a link. */
+  sharedAt: instantField.nullable(),
+  /** Why she is being asked whether all is well, until she answers. */
+  checkIn: z.enum(['watcher', 'off_route', 'standstill']).nullable(),
+  checkInAt: instantField.nullable(),
+  allWellAt: instantField.nullable(),
+  /** Set while an emergency that she raised is open. */
+  emergencyAt: instantField.nullable(),
+  arrivedSafelyAt: instantField.nullable(),
 });
 export type Trip = z.infer<typeof tripSchema>;
+export type CheckInReason = NonNullable<Trip['checkIn']>;
 
 export const parcelDetails = z.object({
   parcelRecipientName: nameField,

@@ -3,10 +3,12 @@ import { accounts } from './010-accounts';
 import { cities } from './020-cities';
 import { map } from './030-map';
 import { trips } from './040-trips';
+import { safety } from './060-safety';
 
 export const MIGRATIONS: Record<string, string> = {
   '010-accounts': accounts,
   '020-cities': cities,
   '030-map': map,
   '040-trips': trips,
+  '060-safety': safety,
 };

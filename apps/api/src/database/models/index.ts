@@ -4,6 +4,7 @@ import { defineAccountModels } from './accounts';
 import { defineCityModels } from './cities';
 import { defineDriverModels } from './drivers';
 import { definePaymentModels } from './payments';
+import { defineSafetyModels } from './safety';
 import { defineTripModels } from './trips';
 
 export const defineModels = (sequelize: Sequelize) => ({
@@ -11,6 +12,7 @@ export const defineModels = (sequelize: Sequelize) => ({
   ...defineCityModels(sequelize),
   ...defineDriverModels(sequelize),
   ...definePaymentModels(sequelize),
+  ...defineSafetyModels(sequelize),
   ...defineTripModels(sequelize),
 });
 

@@ -2,6 +2,7 @@
 import type { Quote, Trip, TripStatus } from '@ohtli/contract';
 import { DataTypes, type Sequelize } from 'sequelize';
 import type { Dated } from '../../utils/dated';
+import { tripSafetyColumns, type TripSafeguards } from './safety';
 import { idColumn, type Stored } from './table';
 
 const { DATE, DOUBLE, INTEGER, JSONB, TEXT, UUID } = DataTypes;
@@ -13,13 +14,16 @@ export interface QuoteRow extends Dated<Omit<Quote, 'etaS'>> {
 }
 export type QuoteRecord = Stored<QuoteRow>;
 
-export interface TripRow extends Dated<Omit<Trip, 'position'>> {
+export interface TripRow extends Dated<Omit<Trip, 'position'>>, TripSafeguards {
   freeFlowS: number;
   deadlineAt: Date | null;
   dispatchAt: Date | null;
   stalledAt: Date | null;
 }
-export type TripRecord = Stored<TripRow, 'cancelFee' | 'driverCancellations'>;
+export type TripRecord = Stored<
+  TripRow,
+  'cancelFee' | 'driverCancellations' | 'wrongPins'
+>;
 
 export type TripActor = 'passenger' | 'driver' | 'system' | 'operator';
 
@@ -59,6 +63,7 @@ export const defineTripModels = (sequelize: Sequelize) => ({
   }),
   trips: sequelize.define<TripRecord>('trips', {
     ...termColumns(),
+    ...tripSafetyColumns(),
     quoteId: UUID,
     status: TEXT,
     version: INTEGER,
