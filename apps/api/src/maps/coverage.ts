@@ -1,0 +1,27 @@
+// Whether the latest map has streets inside a boundary.
+import type { MultiPolygon, Polygon, Position } from 'geojson';
+import type { Db, Tx } from '../database/connection';
+
+const A_STREET_INSIDE = `
+  select 1 from places
+  where kind = 'street'
+    and spot <@ $1::polygon and not spot <@ any($2::polygon[])
+  limit 1`;
+
+const asPolygon = (ring: Position[]) =>
+  `(${ring.map(([lng, lat]) => `(${lng},${lat})`).join()})`;
+
+export async function hasStreets(
+  db: Db,
+  boundary: Polygon | MultiPolygon,
+  tx?: Tx
+): Promise<boolean> {
+  const parts =
+    boundary.type === 'Polygon' ? [boundary.coordinates] : boundary.coordinates;
+  for (const rings of parts) {
+    const [outline = null, ...holes] = rings.map(asPolygon);
+    const found = await db.rows(A_STREET_INSIDE, [outline, holes], tx);
+    if (found.length > 0) return true;
+  }
+  return false;
+}
