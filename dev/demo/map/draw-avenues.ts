@@ -11,9 +11,9 @@ import {
 } from './plane';
 import type { CitySketch } from './sketch';
 
-export const ROUNDABOUT_RADIUS_M = 48;
+const ROUNDABOUT_RADIUS_M = 52;
 const ROUNDABOUT = {
-  highway: 'secondary',
+  highway: 'primary',
   junction: 'roundabout',
   maxspeed: '40',
 };

@@ -1,10 +1,19 @@
 // Turns a city's sketch into streets, parks, lakes and places.
 import { drawAvenues } from './draw-avenues';
 import { drawGrid } from './draw-grid';
-import { blocksOf, joined, type Shape } from './network';
+import { blocksOf, joined, keeping, type Shape } from './network';
 import { readListing, readPoints } from './notation';
-import { distance, encloses, middleOf, rounded, type Point } from './plane';
+import {
+  distance,
+  distanceToSegment,
+  encloses,
+  middleOf,
+  rounded,
+  type Point,
+} from './plane';
 import type { CitySketch, Listing, Neighbourhood } from './sketch';
+
+const ON_STREET_M = 20;
 
 /** A park of several blocks bears its name on the first. */
 const greenBlocks = (listing: Listing, blocks: Point[][]): Shape[] =>
@@ -51,7 +60,12 @@ export function drawCity(sketch: CitySketch): Shape[] {
       const owner = ownerOf(district, sketch.neighbourhoods);
       return owner ? drawGrid(district, owner) : [];
     });
-  const streets = joined([...avenues, ...grids]);
+  const closures = readPoints(sketch.closures);
+  const streets = joined([...avenues, ...grids]).flatMap((street) =>
+    keeping(street, (step) =>
+      closures.every((mark) => distanceToSegment(mark, step) > ON_STREET_M)
+    )
+  );
 
   return [
     ...streets,

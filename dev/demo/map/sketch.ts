@@ -22,6 +22,7 @@ export interface Neighbourhood {
   /**
    * Street names from west to east. A star marks the one through the crossing,
    * which is otherwise the middle one. Streets past the list are numbered.
+   * An `Avenida` runs both ways, and the others alternate.
    */
   columns?: string;
   /** The same, from north to south. */
@@ -30,12 +31,17 @@ export interface Neighbourhood {
 
 export interface CitySketch {
   origin: LatLng;
-  /** They enclose the districts. A one-way is written in its direction. */
+  /**
+   * They enclose the districts. A one-way is written in its direction, and a
+   * course that returns to its start is drawn as a curve.
+   */
   avenues: TaggedListing[];
   roundabouts: Listing;
   neighbourhoods: Neighbourhood[];
   /** A point in each district that the park fills. */
   parks: Listing;
+  /** A point on a stretch of street that gives way, making two blocks one. */
+  closures: Listing;
   /** A point in the one block that the garden fills. */
   gardens: Listing;
   /** Outlines. */

@@ -1,43 +1,14 @@
-// The rest of the city, in larger blocks and mostly with numbered streets.
+// The rest of the city, in larger blocks and with numbered streets.
 import type { Neighbourhood } from '../sketch';
 
 export const OUTER_NEIGHBOURHOODS: Neighbourhood[] = [
-  {
-    name: 'Coyoacán',
-    at: '3510,1630',
-    grid: [3, 170, 170],
-    columns:
-      'Mina, Guerrero, Aldama, Centenario, *Ignacio Allende, Abasolo, Gómez Farías, Corina',
-    rows: 'Viena, Berlín, Londres, Xicoténcatl, Malintzin, *Moctezuma, Francisco Sosa, Higuera',
-  },
-  {
-    name: 'Nápoles',
-    at: '3920,1780',
-    grid: [38, 140, 180],
-    columns:
-      'Nebraska, Pensilvania, Texas, Nueva York, Dakota, Chicago, Altadena',
-    rows: 'Montecito, Filadelfia, Arizona, Georgia, Alabama, Kansas, Oklahoma',
-  },
-  { name: 'Escandón', at: '4020,1780', grid: [14, 130, 160] },
-  { name: 'San Miguel Chapultepec', at: '4100,1880', grid: [35, 140, 180] },
-  { name: 'Anzures', at: '4320,1775', grid: [-35, 140, 180] },
   { name: 'Granada', at: '4410,2010', grid: [8, 200, 260] },
-  { name: 'Anáhuac', at: '4470,1840', grid: [40, 190, 260] },
   { name: 'Pensil', at: '4520,2020', grid: [-8, 220, 300] },
-  {
-    name: 'Lomas de Chapultepec',
-    at: '4190,2140 4330,2170',
-    grid: [-32, 240, 360],
-  },
   { name: 'Observatorio', at: '4000,2060', grid: [-22, 240, 320] },
   { name: 'Olivar del Conde', at: '3740,2080', grid: [-14, 340, 220] },
   { name: 'Las Águilas', at: '3530,2100', grid: [-18, 340, 220] },
-  { name: 'Mixcoac', at: '3780,1830', grid: [12, 160, 220] },
-  { name: 'San Ángel', at: '3420,1950', grid: [-6, 220, 280] },
   { name: 'Florida', at: '3560,1790', grid: [20, 190, 260] },
   { name: 'Santo Domingo', at: '3350,1650', grid: [8, 220, 340] },
-  { name: 'Portales', at: '3660,1490 3740,1520', grid: [12, 150, 220] },
-  { name: 'Álamos', at: '3990,1410 3890,1430', grid: [8, 140, 180] },
   { name: 'Tránsito', at: '4180,1290', grid: [5, 150, 170] },
   { name: 'Viaducto Piedad', at: '4000,1300', grid: [4, 170, 220] },
   { name: 'Nativitas', at: '3880,1310 3740,1320', grid: [7, 200, 260] },
@@ -50,15 +21,12 @@ export const OUTER_NEIGHBOURHOODS: Neighbourhood[] = [
   { name: 'Jardín Balbuena', at: '4180,1080 4240,1100', grid: [28, 180, 240] },
   { name: 'Moctezuma', at: '4320,1000', grid: [32, 170, 240] },
   { name: 'Zona Federal Aeropuerto', at: '4330,740', grid: [-31, 700, 480] },
-  { name: 'Morelos', at: '4460,1290 4350,1220', grid: [8, 160, 180] },
-  { name: 'Romero Rubio', at: '4440,1080', grid: [24, 190, 240] },
   { name: 'Tlatelolco', at: '4520,1360 4590,1380', grid: [10, 200, 200] },
   { name: 'Popotla', at: '4580,1710', grid: [22, 190, 260] },
   { name: 'Clavería', at: '4670,2050', grid: [10, 240, 320] },
   { name: 'Azcapotzalco', at: '4830,1870', grid: [-8, 260, 340] },
   { name: 'Vallejo', at: '4760,1620 4830,1500', grid: [24, 240, 340] },
   { name: 'Industrial', at: '4730,1310', grid: [20, 190, 260] },
-  { name: 'Lindavista', at: '4870,1360', grid: [16, 220, 300] },
   {
     name: 'Gertrudis Sánchez',
     at: '4640,1100 4830,1030',
