@@ -34,6 +34,8 @@ export const MAP_PALETTES = {
     park: '#C9EEDA',
     water: '#BFDDF7',
     label: '#5B6573',
+    landmark: '#46628F',
+    station: '#A34A0B',
   },
   dark: {
     land: '#172033',
@@ -42,6 +44,8 @@ export const MAP_PALETTES = {
     park: '#123B33',
     water: '#16345A',
     label: '#A3AEC0',
+    landmark: '#9DB8E6',
+    station: '#E8AE7A',
   },
 };
 
