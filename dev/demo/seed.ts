@@ -1,6 +1,7 @@
 // Fills an empty database with the demo's cities and test logins.
 import type { Context } from '@ohtli/api/services/context';
 import { openAccount } from '@ohtli/api/services/accounts/sessions';
+import { setEmployer } from '@ohtli/api/services/payments/companies';
 import { phoneField } from '@ohtli/contract';
 import { DEMO_CITIES } from './cities';
 import { TEST_LOGINS } from './logins';
@@ -18,7 +19,7 @@ export async function seedDemo(ctx: Context): Promise<void> {
         { transaction }
       );
     }
-    for (const { phone, name } of TEST_LOGINS) {
+    for (const { phone, name, company } of TEST_LOGINS) {
       if (!name) continue;
       const user = await openAccount(
         ctx,
@@ -27,6 +28,12 @@ export async function seedDemo(ctx: Context): Promise<void> {
         transaction
       );
       await user.update({ name }, { transaction });
+      if (!company) continue;
+      const employer = await db.companyAccounts.create(
+        { name: company, createdAt: user.createdAt },
+        { transaction }
+      );
+      await setEmployer(ctx, user.id, employer, transaction);
     }
   });
   await ctx.cities.load();

@@ -15,6 +15,10 @@ const DEFAULTS = {
   OPERATOR_EMAIL: 'guardia@ohtli.example',
   RELAY_PHONE: '+525555550199',
   EXCHANGE_KEY: 'dev-exchange-key-dev-exchange-key',
+  TRANSFER_CLABE: '012180000000000015',
+  TRANSFER_BENEFICIARY: 'Ohtli Movilidad',
+  // The app also runs in a browser, and in Expo Go.
+  APP_SCHEMES: 'ohtli,http,exp',
   WEB_DIR: join(PROJECT_ROOT, 'apps/web/dist'),
   LOG_LEVEL: 'warn',
 };

@@ -15,6 +15,7 @@ import { serveSockets } from './realtime/socket-server';
 import { apiRoutes } from './routes/api.routes';
 import { healthRoutes } from './routes/health.routes';
 import { pageRoutes } from './routes/pages.routes';
+import { paymentRoutes } from './routes/payments.routes';
 import { tileRoutes } from './routes/tiles.routes';
 import type { Context, ServerParts } from './services/context';
 import { closeContext, openContext } from './services/open-context';
@@ -43,6 +44,7 @@ function buildApp(ctx: Context, front?: RequestHandler) {
   app.use(healthRoutes(ctx));
   app.use(tileRoutes(ctx));
   app.use(pageRoutes(ctx));
+  app.use(paymentRoutes(ctx));
   app.use((_request, _response, next) => next(new Refusal('not_found')));
   app.use(sendRefusal(ctx.log));
   return app;

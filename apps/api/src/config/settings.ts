@@ -2,6 +2,7 @@
 import { emailField, phoneField } from '@ohtli/contract';
 import { z } from 'zod';
 import { SetupError } from '../errors/setup-error';
+import { isClabe } from '../utils/spei';
 
 const secret = z.string().min(32, 'must have at least 32 characters');
 
@@ -26,6 +27,17 @@ export const serverSettings = storageSettings.extend({
   /** The number of the operator's phone exchange, and its password with us. */
   RELAY_PHONE: phoneField,
   EXCHANGE_KEY: secret,
+  /** The account that passengers' transfers go to. */
+  TRANSFER_CLABE: z
+    .string()
+    .overwrite((typed) => typed.replace(/[\s-]/g, ''))
+    .refine(isClabe, 'must be an 18-digit CLABE with the right check digit'),
+  TRANSFER_BENEFICIARY: z.string().trim(),
+  /** The schemes of links that lead back to the app, separated by commas. */
+  APP_SCHEMES: z
+    .string()
+    .default('ohtli')
+    .transform((list) => list.split(/\s*,\s*/)),
   /** Where the public pages were built. */
   WEB_DIR: z.string().default('apps/web/dist'),
   REQUESTS_PER_MINUTE: z.coerce.number().int().positive().default(300),

@@ -1,6 +1,11 @@
 // Everything the server does unasked.
 import { offerTrips } from '../services/dispatch/offers';
 import type { Job } from '../services/job';
+import { reviewHolds } from '../services/payments/hold-reviews';
+import { holdStepJob } from '../services/payments/hold-steps';
+import { forgetTokenJob } from '../services/payments/methods';
+import { receiptJob } from '../services/payments/receipts';
+import { renewHoldJob } from '../services/payments/renewal';
 import { bookingNewsJob } from '../services/trips/booking-news';
 import type { Deadline } from '../services/trips/deadline';
 import {
@@ -16,6 +21,13 @@ export const DEADLINES: Deadline[] = [
   dropSilentDrivers,
   flagStalledRides,
   offerTrips,
+  reviewHolds,
 ];
 
-export const JOBS: Job<object>[] = [bookingNewsJob];
+export const JOBS: Job<object>[] = [
+  bookingNewsJob,
+  forgetTokenJob,
+  holdStepJob,
+  receiptJob,
+  renewHoldJob,
+];

@@ -8,6 +8,7 @@ const KEPT_S = 2 * DAY_S;
 const DELETIONS = [
   'delete from quotes where expires_at < $1',
   'delete from sign_in_codes where expires_at < $1',
+  'delete from payment_setups where expires_at < $1',
   'delete from quotas where resets_at < $1',
 ];
 

@@ -6,6 +6,7 @@ import type { Db } from '../database/connection';
 import type { JobQueue } from '../database/job-queue';
 import type { Clock } from '../gateways/clock';
 import type { MailGateway } from '../gateways/mail';
+import type { PaymentProcessor } from '../gateways/processor';
 import type { SmsGateway } from '../gateways/sms';
 import type { StreetMap } from '../maps/street-map';
 import type { Background } from '../utils/background';
@@ -19,6 +20,8 @@ export interface ServerParts {
   clock: Clock;
   sms: SmsGateway;
   mail: MailGateway;
+  /** Without one, cards and PayPal are not offered. */
+  processor: PaymentProcessor | null;
 }
 
 export interface Context extends ServerParts {

@@ -13,7 +13,7 @@ import {
   phoneField,
   pointSchema,
 } from './fields';
-import { paymentStateField, payMethodSchema } from './payments';
+import { paymentStateField, payMethodSchema, returnUrlField } from './payments';
 import { poseSchema, roadRouteSchema } from './places';
 
 /** What she agrees to. A trip copies it from its quote, and it never changes. */
@@ -127,6 +127,7 @@ export const parcelDetails = z.object({
 export const tripRequest = z.object({
   quoteId: idField,
   paymentMethodId: idField,
+  returnUrl: returnUrlField,
   /** Left out, her default applies. Null asks for no preference. */
   musicPreference: musicField.nullish(),
   parcelRecipientName: blankable(nameField),

@@ -3,6 +3,7 @@ import { accounts } from './010-accounts';
 import { cities } from './020-cities';
 import { map } from './030-map';
 import { trips } from './040-trips';
+import { payments } from './050-payments';
 import { safety } from './060-safety';
 
 export const MIGRATIONS: Record<string, string> = {
@@ -10,5 +11,6 @@ export const MIGRATIONS: Record<string, string> = {
   '020-cities': cities,
   '030-map': map,
   '040-trips': trips,
+  '050-payments': payments,
   '060-safety': safety,
 };

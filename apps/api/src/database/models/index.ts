@@ -3,6 +3,7 @@ import type { Sequelize } from 'sequelize';
 import { defineAccountModels } from './accounts';
 import { defineCityModels } from './cities';
 import { defineDriverModels } from './drivers';
+import { defineMoneyModels } from './money';
 import { definePaymentModels } from './payments';
 import { defineSafetyModels } from './safety';
 import { defineTripModels } from './trips';
@@ -11,6 +12,7 @@ export const defineModels = (sequelize: Sequelize) => ({
   ...defineAccountModels(sequelize),
   ...defineCityModels(sequelize),
   ...defineDriverModels(sequelize),
+  ...defineMoneyModels(sequelize),
   ...definePaymentModels(sequelize),
   ...defineSafetyModels(sequelize),
   ...defineTripModels(sequelize),

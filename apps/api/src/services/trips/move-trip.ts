@@ -11,6 +11,7 @@ import type { TripRecord, TripRow } from '../../database/models/trips';
 import { Refusal } from '../../errors/refusal';
 import type { Context } from '../context';
 import { followSearch } from '../dispatch/offers';
+import { renewOldHold } from '../payments/renewal';
 import { settlePayment } from '../payments/settlement';
 import { textBookingNews } from './booking-news';
 import type { Consequence, Move } from './consequence';
@@ -18,6 +19,7 @@ import { reviseTrip } from './locked-trip';
 
 const CONSEQUENCES: Consequence[] = [
   followSearch,
+  renewOldHold,
   settlePayment,
   textBookingNews,
 ];
