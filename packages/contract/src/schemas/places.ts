@@ -14,6 +14,8 @@ export const placeSchema = latLngSchema.extend({
     'address',
     'neighbourhood',
   ]),
+  /** The map lacks the number that she typed, so she confirms the point. */
+  approximate: z.literal(true).optional(),
 });
 export type Place = z.infer<typeof placeSchema>;
 

@@ -123,6 +123,7 @@ export const parcelDetails = z.object({
   parcelRecipientPhone: phoneField,
   parcelNotes: blankable(noteField),
 });
+export type Parcel = z.infer<typeof parcelDetails>;
 
 export const tripRequest = z.object({
   quoteId: idField,

@@ -1,0 +1,97 @@
+// Quotes and trips. Whatever brings a trip, an older version never replaces a
+// newer one.
+import {
+  hasEnded,
+  isLive,
+  Refused,
+  type InputOf,
+  type Trip,
+} from '@ohtli/contract';
+import { queryOptions } from '@tanstack/react-query';
+import { notePosition, resetPosition } from '../store/positions';
+import { useRideBookmark } from '../store/ride';
+import { kept, queryCache } from './cache';
+import { call } from './client';
+import { recentPlacesQuery } from './places';
+
+/** Every list of trips has a key that starts with this. */
+export const TRIP_LISTS = ['trips'];
+
+export const quotesQuery = (ride: InputOf<'createQuotes'>) =>
+  queryOptions({
+    queryKey: ['quotes', ride],
+    queryFn: () => call('createQuotes', ride),
+    // Fares never change under her finger, and are never reused for a later ride.
+    staleTime: Infinity,
+    refetchOnReconnect: true,
+    gcTime: 0,
+  });
+
+export const liveTripsQuery = queryOptions({
+  ...kept,
+  queryKey: [...TRIP_LISTS, 'live'],
+  queryFn: async () => (await call('listTrips', { status: 'live' })).data,
+  staleTime: 0,
+  // A booking may fall due at any time.
+  refetchInterval: 30_000,
+});
+
+const tripKey = (id: string) => ['trip', id];
+
+/** The newer of this trip and the cached one, with what depends on it updated. */
+function reconcile(trip: Trip): Trip {
+  const known = queryCache.getQueryData<Trip>(tripKey(trip.id));
+  if (known && known.version > trip.version) return known;
+  if (known?.version !== trip.version) resetPosition(trip);
+  else if (trip.position) notePosition(trip.position);
+
+  const wasLive = queryCache
+    .getQueryData(liveTripsQuery.queryKey)
+    ?.some(({ id }) => id === trip.id);
+  queryCache.setQueryData(liveTripsQuery.queryKey, (trips = []) => {
+    const others = trips.filter(({ id }) => id !== trip.id);
+    return isLive(trip.status) ? [trip, ...others] : others;
+  });
+  const changedOnceEnded =
+    hasEnded(trip.status) &&
+    (wasLive || (known && known.version < trip.version));
+  if (changedOnceEnded)
+    void queryCache.invalidateQueries({ queryKey: TRIP_LISTS });
+  return trip;
+}
+
+/** For a trip that came from the feed, or in reply to an action. */
+export function keepTrip(trip: Trip): Trip {
+  const newest = reconcile(trip);
+  queryCache.setQueryData(tripKey(trip.id), newest);
+  return newest;
+}
+
+export const tripQuery = (id: string) =>
+  queryOptions({
+    ...kept,
+    queryKey: tripKey(id),
+    queryFn: async () => reconcile(await call('getTrip', { id })),
+  });
+
+export async function requestTrip(
+  order: InputOf<'requestTrip'>
+): Promise<Trip> {
+  const answered = () => useRideBookmark.setState({ unansweredQuoteId: null });
+  useRideBookmark.setState({ unansweredQuoteId: order.quoteId });
+  const trip = await call('requestTrip', order)
+    .catch((error: unknown) => {
+      if (error instanceof Refused && error.status < 500) answered();
+      throw error;
+    })
+    .finally(() => void queryCache.invalidateQueries({ queryKey: TRIP_LISTS }));
+  answered();
+  void queryCache.invalidateQueries(recentPlacesQuery);
+  return keepTrip(trip);
+}
+
+export const cancelTrip = async (input: InputOf<'cancelTrip'>): Promise<Trip> =>
+  keepTrip(await call('cancelTrip', input));
+
+export const rateTrip = async (input: InputOf<'rateTrip'>): Promise<Trip> =>
+  keepTrip(await call('rateTrip', input));

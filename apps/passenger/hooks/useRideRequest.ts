@@ -1,0 +1,40 @@
+// Requests a quoted ride. An expired quote comes back for her to confirm.
+import type { InputOf, Quote } from '@ohtli/contract';
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+import { queryCache } from '../api/cache';
+import { requestTrip } from '../api/trips';
+import { clearRideDraft } from '../store/ride';
+import { isRefusal } from '../utils/failures';
+import { useScreens } from './useScreens';
+
+type Order = Omit<InputOf<'requestTrip'>, 'quoteId'>;
+
+export function useRideRequest(firstQuote: Quote) {
+  const screens = useScreens();
+  const [quote, setQuote] = useState(firstQuote);
+
+  const request = useMutation({
+    mutationFn: (order: Order) => requestTrip({ ...order, quoteId: quote.id }),
+    onSuccess(trip) {
+      screens.startOver('Trip', { tripId: trip.id });
+      clearRideDraft();
+    },
+    onError(error) {
+      if (!isRefusal(error, 'quote_expired')) return;
+      setQuote(error.body.quote as Quote);
+      void queryCache.invalidateQueries({ queryKey: ['quotes'] });
+    },
+  });
+
+  const expired = isRefusal(request.error, 'quote_expired');
+  return {
+    quote,
+    send: request.mutate,
+    busy: request.isPending,
+    /** `quote` is a fresh one, which she has yet to confirm. */
+    expired,
+    failure: expired ? null : request.error,
+    dismiss: request.reset,
+  };
+}

@@ -1,0 +1,120 @@
+// A full-screen map under a bottom sheet. The camera fits its scene into the
+// part that the sheet leaves free.
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import type { MapScene } from '@ohtli/theme';
+import { createContext, use, useMemo, useState, type ReactNode } from 'react';
+import { KeyboardAvoidingView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useServices } from '../contexts/services';
+import { raised } from '../themes/shadow';
+import { ActionBar } from './ActionBar';
+import { useBottomGap } from './useBottomGap';
+
+const CONTROLS_HEIGHT = 60;
+const HANDLE_HEIGHT = 20;
+/** Pulled down, the sheet still shows its heading. */
+const LOWERED_HEIGHT = 80;
+const SNAP_POINTS = [LOWERED_HEIGHT];
+const LEAST_MAP_HEIGHT = 110;
+
+export const MapInsets = createContext({ top: 0, bottom: 0 });
+
+/** The map of a MapPage. */
+export function PageMap(scene: Omit<MapScene, 'insets'>) {
+  const { MapView } = useServices();
+  return <MapView {...scene} insets={use(MapInsets)} />;
+}
+
+function SheetHandle() {
+  return (
+    <View
+      style={{ height: HANDLE_HEIGHT }}
+      className="items-center justify-center"
+    >
+      <View className="h-1 w-10 rounded-full bg-muted/40" />
+    </View>
+  );
+}
+
+function SheetGround() {
+  return (
+    <View
+      style={raised}
+      className="pointer-events-none absolute inset-0 rounded-t-sheet bg-card"
+    />
+  );
+}
+
+interface Props {
+  map: ReactNode;
+  /** Buttons that float over the top of the map. */
+  controls: ReactNode;
+  /** Stays below the sheet, however long its content is. */
+  actions?: ReactNode;
+  children: ReactNode;
+}
+
+export function MapPage({ map, controls, actions, children }: Props) {
+  const safeTop = useSafeAreaInsets().top;
+  const bottomGap = useBottomGap(!!actions);
+  const [pageHeight, setPageHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
+  const [lowered, setLowered] = useState(false);
+
+  const top = safeTop + CONTROLS_HEIGHT;
+  const tallest = Math.max(
+    pageHeight - top - LEAST_MAP_HEIGHT,
+    pageHeight * 0.6
+  );
+  const bottom = lowered
+    ? LOWERED_HEIGHT
+    : Math.min(contentHeight + HANDLE_HEIGHT, tallest);
+  const insets = useMemo(() => ({ top, bottom }), [top, bottom]);
+
+  return (
+    <KeyboardAvoidingView behavior="padding" className="flex-1 bg-card">
+      <View
+        className="flex-1 overflow-hidden"
+        // A screen under another is laid out with no height.
+        onLayout={({ nativeEvent }) =>
+          setPageHeight(nativeEvent.layout.height || pageHeight)
+        }
+      >
+        <MapInsets value={insets}>{map}</MapInsets>
+        <View
+          style={{ top: safeTop + 16 }}
+          className="pointer-events-box-none absolute inset-x-5 flex-row justify-between gap-3"
+        >
+          {controls}
+        </View>
+        {pageHeight > 0 && (
+          <BottomSheet
+            index={1}
+            snapPoints={SNAP_POINTS}
+            maxDynamicContentSize={tallest}
+            onChange={(index) => setLowered(index === 0)}
+            handleComponent={SheetHandle}
+            backgroundComponent={SheetGround}
+            // As one control, the sheet would hide its content from screen readers.
+            accessible={false}
+            accessibilityRole="none"
+            accessibilityLabel={null}
+          >
+            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+              <View
+                style={{ paddingBottom: bottomGap + 12 }}
+                className="min-h-20 gap-3 px-5"
+                onLayout={({ nativeEvent }) =>
+                  setContentHeight(nativeEvent.layout.height || contentHeight)
+                }
+              >
+                {children}
+              </View>
+            </BottomSheetScrollView>
+          </BottomSheet>
+        )}
+      </View>
+      <ActionBar>{actions}</ActionBar>
+    </KeyboardAvoidingView>
+  );
+}

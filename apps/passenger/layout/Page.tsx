@@ -1,0 +1,57 @@
+// A screen with no map: a title, content that scrolls, and its main action.
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { BackTile } from '../components/BackTile';
+import { Txt } from '../components/Txt';
+import { ActionBar } from './ActionBar';
+import { useBottomGap } from './useBottomGap';
+
+interface Props {
+  title?: string;
+  /** True for the usual way back, or what to do instead. */
+  back?: boolean | (() => void);
+  /** Stays above the keyboard and the home bar. */
+  actions?: ReactNode;
+  /** False when the content is a list that scrolls and pads itself. */
+  scroll?: boolean;
+  children: ReactNode;
+}
+
+export function Page({ title, back, actions, scroll = true, children }: Props) {
+  const { top } = useSafeAreaInsets();
+  const bottomGap = useBottomGap(!!actions);
+  return (
+    <KeyboardAvoidingView behavior="padding" className="flex-1 bg-page">
+      <View
+        style={{ paddingTop: top + 16 }}
+        className="flex-row items-center gap-3 px-5 pb-2"
+      >
+        {back && <BackTile onPress={back === true ? undefined : back} />}
+        {title !== undefined && (
+          <Txt kind={back ? 'heading' : 'title'} className="flex-1">
+            {title}
+          </Txt>
+        )}
+      </View>
+      {scroll ? (
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerClassName="grow"
+        >
+          <View
+            style={{ paddingBottom: bottomGap + 20 }}
+            className="grow gap-4 px-5 pt-2"
+          >
+            {children}
+          </View>
+        </ScrollView>
+      ) : (
+        <View style={{ paddingBottom: bottomGap }} className="flex-1">
+          {children}
+        </View>
+      )}
+      <ActionBar>{actions}</ActionBar>
+    </KeyboardAvoidingView>
+  );
+}

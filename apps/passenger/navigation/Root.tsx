@@ -1,0 +1,82 @@
+// Picks the screens by state: signed out, profile missing, or signed in.
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
+import { profileQuery } from '../api/account';
+import { Loaded } from '../components/Loaded';
+import { Page } from '../layout/Page';
+import { CodeScreen } from '../screens/CodeScreen';
+import { ProfileSetupScreen } from '../screens/ProfileSetupScreen';
+import { WelcomeScreen } from '../screens/WelcomeScreen';
+import { useRideBookmark } from '../store/ride';
+import { useSession, useToken } from '../store/session';
+import { useColours, useScheme } from '../themes/useColours';
+import { SignedInScreens } from './SignedInScreens';
+import { Stack, STACK_OPTIONS } from './stack';
+
+function SignedOutScreens() {
+  const awaitingCode = useSession(({ awaitedCode }) => awaitedCode !== null);
+  return (
+    <Stack.Navigator screenOptions={STACK_OPTIONS}>
+      {awaitingCode ? (
+        <Stack.Screen name="Code" component={CodeScreen} />
+      ) : (
+        <Stack.Screen
+          name="Welcome"
+          component={WelcomeScreen}
+          options={{ animationTypeForReplace: 'pop' }}
+        />
+      )}
+    </Stack.Navigator>
+  );
+}
+
+function HerScreens() {
+  const profile = useQuery(profileQuery);
+  if (!profile.data) {
+    return (
+      <Page>
+        <Loaded query={profile}>{() => null}</Loaded>
+      </Page>
+    );
+  }
+  if (profile.data.name) return <SignedInScreens />;
+  return (
+    <Stack.Navigator screenOptions={STACK_OPTIONS}>
+      <Stack.Screen name="ProfileSetup" component={ProfileSetupScreen} />
+    </Stack.Navigator>
+  );
+}
+
+/** The trip that was on screen when the app closed. */
+function whereSheLeftOff() {
+  const tripId = useRideBookmark.getState().openTripId;
+  return tripId
+    ? { routes: [{ name: 'Tabs' }, { name: 'Trip', params: { tripId } }] }
+    : undefined;
+}
+
+export function Root() {
+  const signedIn = useToken(({ token }) => token !== null);
+  const { action, page, card, ink, line, danger } = useColours();
+  const theme = {
+    ...DefaultTheme,
+    dark: useScheme() === 'dark',
+    colors: {
+      primary: action,
+      background: page,
+      card,
+      text: ink,
+      border: line,
+      notification: danger,
+    },
+  };
+  return (
+    <NavigationContainer
+      theme={theme}
+      initialState={whereSheLeftOff()}
+      documentTitle={{ enabled: false }}
+    >
+      {signedIn ? <HerScreens /> : <SignedOutScreens />}
+    </NavigationContainer>
+  );
+}

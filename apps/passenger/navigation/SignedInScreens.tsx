@@ -1,0 +1,23 @@
+// The screens of a passenger who is signed in and has a profile.
+import { ConfirmScreen } from '../screens/ConfirmScreen';
+import { PickOnMapScreen } from '../screens/PickOnMapScreen';
+import { PlaceSearchScreen } from '../screens/PlaceSearchScreen';
+import { RideOptionsScreen } from '../screens/RideOptionsScreen';
+import { TripCompleteScreen } from '../screens/TripCompleteScreen';
+import { TripScreen } from '../screens/TripScreen';
+import { Stack, STACK_OPTIONS } from './stack';
+import { TabScreens } from './TabScreens';
+
+export function SignedInScreens() {
+  return (
+    <Stack.Navigator screenOptions={STACK_OPTIONS}>
+      <Stack.Screen name="Tabs" component={TabScreens} />
+      <Stack.Screen name="Search" component={PlaceSearchScreen} />
+      <Stack.Screen name="PickOnMap" component={PickOnMapScreen} />
+      <Stack.Screen name="RideOptions" component={RideOptionsScreen} />
+      <Stack.Screen name="Confirm" component={ConfirmScreen} />
+      <Stack.Screen name="Trip" component={TripScreen} />
+      <Stack.Screen name="TripComplete" component={TripCompleteScreen} />
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,55 @@
+// The tabs. They lie under every other screen, so what must always run is here.
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { usePrefetchQuery } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { payMethodsQuery } from '../api/payments';
+import { Glyph, type GlyphName } from '../components/Glyph';
+import { useLanguageOnServer } from '../hooks/useAppLanguage';
+import { useLiveTrips } from '../hooks/useLiveTrips';
+import { useLocating } from '../hooks/useLocating';
+import { HomeMapScreen } from '../screens/HomeMapScreen';
+import { useColours } from '../themes/useColours';
+import type { TabRoutes } from '../types/routes';
+
+const Tabs = createBottomTabNavigator<TabRoutes>();
+
+const tab = (title: string, chosen: GlyphName, idle: GlyphName) => ({
+  title,
+  tabBarIcon: ({ focused }: { focused: boolean }) => (
+    <Glyph
+      size={24}
+      name={focused ? chosen : idle}
+      colour={focused ? 'action' : 'muted'}
+    />
+  ),
+});
+
+export function TabScreens() {
+  const { t } = useTranslation();
+  const { muted } = useColours();
+  const { bottom } = useSafeAreaInsets();
+  useLocating();
+  useLiveTrips();
+  useLanguageOnServer();
+  // So that Ride options waits for its fares alone.
+  usePrefetchQuery(payMethodsQuery);
+
+  return (
+    <Tabs.Navigator
+      screenOptions={{
+        headerShown: false,
+        tabBarInactiveTintColor: muted,
+        tabBarLabelPosition: 'below-icon',
+        tabBarLabelStyle: { fontSize: 12, lineHeight: 16, fontWeight: '600' },
+        tabBarStyle: { height: 60 + bottom },
+      }}
+    >
+      <Tabs.Screen
+        name="Home"
+        component={HomeMapScreen}
+        options={tab(t('home.tab'), 'map', 'map-outline')}
+      />
+    </Tabs.Navigator>
+  );
+}

@@ -1,0 +1,39 @@
+// She finds her destination, or another pickup.
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+import { Page } from '../layout/Page';
+import { RecentPlaces } from '../sections/search/RecentPlaces';
+import { SearchShortcuts } from '../sections/search/SearchShortcuts';
+import { StopInputs } from '../sections/search/StopInputs';
+import { Suggestions } from '../sections/search/Suggestions';
+import type { ScreenProps } from '../types/routes';
+
+export function PlaceSearchScreen({
+  route,
+  navigation,
+}: ScreenProps<'Search'>) {
+  const { t } = useTranslation();
+  const { stop } = route.params;
+  const [typed, setTyped] = useState({ pickup: '', dropoff: '' });
+  const text = typed[stop].trim();
+
+  return (
+    <Page back title={t('search.title')} scroll={false}>
+      <StopInputs
+        stop={stop}
+        text={typed[stop]}
+        onType={(value) => setTyped({ ...typed, [stop]: value })}
+        onSwitch={(other) => navigation.setParams({ stop: other })}
+      />
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerClassName="px-5 pb-5"
+      >
+        {text !== '' && <Suggestions key={stop} stop={stop} text={text} />}
+        <SearchShortcuts stop={stop} />
+        {text === '' && <RecentPlaces stop={stop} />}
+      </ScrollView>
+    </Page>
+  );
+}

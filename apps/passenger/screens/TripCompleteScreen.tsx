@@ -1,0 +1,46 @@
+// The ride is over: what it cost, and how it went.
+import { useTranslation } from 'react-i18next';
+import { ActionButton } from '../components/ActionButton';
+import { Loaded } from '../components/Loaded';
+import { Skeleton } from '../components/Skeleton';
+import { SubmitButton } from '../components/SubmitButton';
+import { useRatingForm } from '../hooks/useRatingForm';
+import { useScreens } from '../hooks/useScreens';
+import { useTrip } from '../hooks/useTrip';
+import { Page } from '../layout/Page';
+import { CompletedSummary } from '../sections/trip/CompletedSummary';
+import { RatingFields } from '../sections/trip/RatingFields';
+import type { ScreenProps } from '../types/routes';
+
+export function TripCompleteScreen({ route }: ScreenProps<'TripComplete'>) {
+  const { t } = useTranslation();
+  const { tripId } = route.params;
+  const { goHome } = useScreens();
+  const form = useRatingForm(tripId, goHome);
+  return (
+    <Page
+      actions={
+        <>
+          <SubmitButton label={t('trip.sendRating')} form={form} />
+          <ActionButton
+            look="link"
+            label={t('common.notNow')}
+            onPress={goHome}
+          />
+        </>
+      }
+    >
+      <Loaded
+        query={useTrip(tripId)}
+        skeleton={<Skeleton count={2} height={200} />}
+      >
+        {(trip) => (
+          <>
+            <CompletedSummary trip={trip} />
+            <RatingFields trip={trip} form={form} />
+          </>
+        )}
+      </Loaded>
+    </Page>
+  );
+}

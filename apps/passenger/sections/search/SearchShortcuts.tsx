@@ -1,0 +1,35 @@
+// The ways to give a place without typing it.
+import { useTranslation } from 'react-i18next';
+import { ListRow } from '../../components/ListRow';
+import { useScreens } from '../../hooks/useScreens';
+import { useRideDraft } from '../../store/ride';
+import { useWhereabouts } from '../../store/whereabouts';
+import type { Stop } from '../../types/routes';
+
+export function SearchShortcuts({ stop }: { stop: Stop }) {
+  const { t } = useTranslation();
+  const screens = useScreens();
+  const located = useWhereabouts(({ status }) => status === 'found');
+
+  function startFromHere() {
+    useRideDraft.setState({ pickup: null });
+    screens.navigate('Search', { stop: 'dropoff' });
+  }
+
+  return (
+    <>
+      {stop === 'pickup' && located && (
+        <ListRow
+          icon="locate"
+          title={t('search.myLocation')}
+          onPress={startFromHere}
+        />
+      )}
+      <ListRow
+        icon="pin-outline"
+        title={t('search.onMap')}
+        onPress={() => screens.navigate('PickOnMap', { stop })}
+      />
+    </>
+  );
+}

@@ -1,0 +1,60 @@
+// The places that match what she is typing.
+import { distanceText, metresBetween, type Place } from '@ohtli/contract';
+import { useQuery } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { useDebounce } from 'use-debounce';
+import { placeSearchQuery } from '../../api/places';
+import type { GlyphName } from '../../components/Glyph';
+import { ListRow } from '../../components/ListRow';
+import { Loaded } from '../../components/Loaded';
+import { Signpost } from '../../components/Signpost';
+import { Txt } from '../../components/Txt';
+import { usePickup } from '../../hooks/usePickup';
+import { useStopChoice } from '../../hooks/useStopChoice';
+import type { Stop } from '../../types/routes';
+
+const ICONS: Record<Place['kind'], GlyphName> = {
+  landmark: 'location-outline',
+  station: 'subway-outline',
+  street: 'trail-sign-outline',
+  corner: 'git-merge-outline',
+  address: 'home-outline',
+  neighbourhood: 'map-outline',
+};
+
+export function Suggestions({ stop, text }: { stop: Stop; text: string }) {
+  const { t } = useTranslation();
+  const { spot } = usePickup();
+  const { choosePlace } = useStopChoice(stop);
+  const [settled] = useDebounce(text, 200);
+
+  const row = (place: Place) => (
+    <ListRow
+      key={[place.name, place.lat, place.lng].join()}
+      icon={ICONS[place.kind]}
+      title={place.name}
+      detail={place.address}
+      onPress={() => choosePlace(place)}
+    >
+      {spot && (
+        <Txt kind="secondary">{distanceText(metresBetween(spot, place))}</Txt>
+      )}
+    </ListRow>
+  );
+
+  return (
+    <Loaded query={useQuery(placeSearchQuery(settled, spot))}>
+      {(places) =>
+        places.length > 0 ? (
+          places.map(row)
+        ) : (
+          <Signpost
+            icon="search"
+            title={t('search.nothing')}
+            text={t('search.nothingHint')}
+          />
+        )
+      }
+    </Loaded>
+  );
+}

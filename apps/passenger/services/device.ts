@@ -1,0 +1,17 @@
+// The small things that the app asks of the device.
+
+export interface SecretStorage {
+  get(key: string): Promise<string | null>;
+  set(key: string, value: string): Promise<void>;
+  remove(key: string): Promise<void>;
+}
+
+export interface SystemApps {
+  openSettings(): Promise<void>;
+  /** Hands an address, such as `tel:911`, to the app that opens it. */
+  open(url: string): Promise<void>;
+}
+
+export interface CrashReporter {
+  report(error: Error): void;
+}

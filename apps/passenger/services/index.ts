@@ -1,0 +1,17 @@
+// Everything outside the app, as its entry hands it in.
+import type { MapScene } from '@ohtli/theme';
+import type { ComponentType } from 'react';
+import type { Backend } from './backend';
+import type { CrashReporter, SecretStorage, SystemApps } from './device';
+import type { LiveFeed } from './live-feed';
+import type { Locator } from './locator';
+
+export interface AppServices {
+  backend: Backend;
+  feed: LiveFeed;
+  MapView: ComponentType<MapScene>;
+  locator: Locator;
+  secrets: SecretStorage;
+  system: SystemApps;
+  crashes: CrashReporter;
+}

@@ -1,0 +1,27 @@
+// The real services. Crashlytics is apart, since it needs a native build.
+import * as SecureStore from 'expo-secure-store';
+import { Linking } from 'react-native';
+import type { AppServices } from '..';
+import { deviceLocator } from './device-locator';
+import { httpBackend } from './http-backend';
+import { NativeMap } from './NativeMap';
+import { socketFeed } from './socket-feed';
+
+export const phoneServices = (
+  serverUrl: string
+): Omit<AppServices, 'crashes'> => ({
+  backend: httpBackend(serverUrl),
+  feed: socketFeed(serverUrl),
+  MapView: NativeMap,
+  locator: deviceLocator,
+  secrets: {
+    get: SecureStore.getItemAsync,
+    set: SecureStore.setItemAsync,
+    remove: SecureStore.deleteItemAsync,
+  },
+  system: {
+    openSettings: () => Linking.openSettings(),
+    // Not `canOpenURL` first: it denies `tel:` on Android 11 and later.
+    open: (url) => Linking.openURL(url),
+  },
+});
