@@ -12,6 +12,7 @@ const nodeTests = (folders: string) =>
 const SUITES = {
   unit: nodeTests('apps packages dev'),
   api: nodeTests('test/api'),
+  e2e: 'tsx test/e2e/build.ts && playwright test -c test/e2e',
 };
 
 const asked = process.argv.slice(2);

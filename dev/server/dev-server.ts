@@ -9,7 +9,7 @@ import { payPalProcessor } from '@ohtli/api/gateways/paypal/processor';
 import { smtpMail } from '@ohtli/api/gateways/smtp';
 import { WEBHOOK_PATH } from '@ohtli/api/routes/payments.routes';
 import { createLog } from '@ohtli/api/utils/log';
-import { Router } from 'express';
+import express, { Router } from 'express';
 import { seedDemo } from '../demo/seed';
 import { Fleet } from '../stand-ins/server/fleet/fleet';
 import type { FleetOrders } from '../stand-ins/server/fleet/orders';
@@ -25,12 +25,14 @@ import { devPaymentRoutes } from './payments.routes';
 interface DevOptions {
   sms?: SmsInbox;
   fleetMode?: FleetOrders['mode'];
+  /** An export of the browser app, to serve at the root. */
+  appDir?: string;
 }
 
 /** The database has been prepared. */
 export async function startDevServer(
   environment: Environment,
-  { sms = new SmsInbox(), fleetMode = 'off' }: DevOptions = {}
+  { sms = new SmsInbox(), fleetMode = 'off', appDir }: DevOptions = {}
 ): Promise<DevControls> {
   const settings = readSettings(serverSettings, environment);
   const clock = new MovableClock();
@@ -83,6 +85,7 @@ export async function startDevServer(
     )
     .use(devPaymentRoutes(ctx, paypalSettings.PAYPAL_API_URL))
     .use('/dev', devRoutes(dev));
+  if (appDir) front.use(express.static(appDir));
   await server.listen(front);
   await fleet.command({ mode: fleetMode });
   ready = true;

@@ -1,10 +1,14 @@
 // A real server on a throwaway database, with the demo map and cities.
 import { cp } from 'node:fs/promises';
+import { join } from 'node:path';
 import type { Environment } from '@ohtli/api/config/settings';
 import { createDatabase } from '../../dev/server/databases';
 import { startDevServer } from '../../dev/server/dev-server';
+import { PROJECT_ROOT } from '../../dev/server/environment';
 import { prepareDatabase } from '../../dev/server/prepare';
 import { scratchEnvironment } from '../../dev/server/scratch';
+
+const appDir = join(PROJECT_ROOT, 'dev/browser/dist');
 
 /** Under `npm test` it is copied from a template. Alone, it imports the map. */
 export async function testDatabase(settings: Environment = {}) {
@@ -32,13 +36,13 @@ export async function testDatabase(settings: Environment = {}) {
 export async function startTestServer(settings: Environment = {}) {
   const { environment, discard } = await testDatabase(settings);
   const server = {
-    ...(await startDevServer(environment)),
+    ...(await startDevServer(environment, { appDir })),
     environment,
     async restart() {
       await server.close();
       Object.assign(
         server,
-        await startDevServer(environment, { sms: server.sms })
+        await startDevServer(environment, { appDir, sms: server.sms })
       );
     },
     async stop() {

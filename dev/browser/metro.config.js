@@ -1,0 +1,1 @@
+module.exports = require('@ohtli/passenger/metro.base.config')(__dirname);
