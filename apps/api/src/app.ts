@@ -13,6 +13,7 @@ import { sendRefusal } from './middleware/refusals';
 import { requestLog } from './middleware/request-log';
 import { serveSockets } from './realtime/socket-server';
 import { apiRoutes } from './routes/api.routes';
+import { exchangeRoutes } from './routes/exchange.routes';
 import { healthRoutes } from './routes/health.routes';
 import { pageRoutes } from './routes/pages.routes';
 import { paymentRoutes } from './routes/payments.routes';
@@ -41,6 +42,7 @@ function buildApp(ctx: Context, front?: RequestHandler) {
   if (front) app.use(front);
   app.use(requestLog(ctx.log), helmet());
   app.use(apiRoutes(ctx));
+  app.use(exchangeRoutes(ctx));
   app.use(healthRoutes(ctx));
   app.use(tileRoutes(ctx));
   app.use(pageRoutes(ctx));

@@ -1,6 +1,7 @@
 // The live feed: where it is, how it closes, and what the server sends on it.
 import type { RefusalBody } from './endpoint';
 import type { Shift } from './schemas/drivers';
+import type { SharedTrip } from './schemas/sharing';
 import type { CarPosition, Trip } from './schemas/trips';
 
 export const SOCKET_PATH = '/api/v1/live';
@@ -13,5 +14,6 @@ export type ServerEvent =
   | { type: 'pong'; now: number }
   | { type: 'refused'; error: RefusalBody }
   | { type: 'trip'; trip: Trip }
+  | { type: 'shared'; shared: SharedTrip }
   | { type: 'position'; position: CarPosition }
   | { type: 'shift'; shift: Shift };

@@ -49,8 +49,8 @@ export const driversController: Controller<typeof driverEndpoints> = {
   arriveAtPickup: thenShift((ctx, driverId, { id }) =>
     takeStep(ctx, driverId, id, 'driver_arrived')
   ),
-  startTrip: thenShift((ctx, driverId, { id }) =>
-    takeStep(ctx, driverId, id, 'in_progress')
+  startTrip: thenShift((ctx, driverId, { id, pin }) =>
+    takeStep(ctx, driverId, id, 'in_progress', pin)
   ),
   completeTrip: thenShift((ctx, driverId, { id }) =>
     takeStep(ctx, driverId, id, 'completed')

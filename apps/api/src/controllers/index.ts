@@ -5,6 +5,7 @@ import { driversController, partnerController } from './drivers.controller';
 import type { Controller } from './handler';
 import { paymentsController } from './payments.controller';
 import { placesController } from './places.controller';
+import { safetyController, sharingController } from './safety.controller';
 import { tripsController } from './trips.controller';
 
 export const handlers: Controller<Endpoints> = {
@@ -13,5 +14,7 @@ export const handlers: Controller<Endpoints> = {
   ...partnerController,
   ...paymentsController,
   ...placesController,
+  ...safetyController,
+  ...sharingController,
   ...tripsController,
 };

@@ -6,6 +6,7 @@ import { holdStepJob } from '../services/payments/hold-steps';
 import { forgetTokenJob } from '../services/payments/methods';
 import { receiptJob } from '../services/payments/receipts';
 import { renewHoldJob } from '../services/payments/renewal';
+import { SAFETY_DEADLINES, SAFETY_JOBS } from '../services/safety/duties';
 import { bookingNewsJob } from '../services/trips/booking-news';
 import type { Deadline } from '../services/trips/deadline';
 import {
@@ -22,6 +23,7 @@ export const DEADLINES: Deadline[] = [
   flagStalledRides,
   offerTrips,
   reviewHolds,
+  ...SAFETY_DEADLINES,
 ];
 
 export const JOBS: Job<object>[] = [
@@ -30,4 +32,5 @@ export const JOBS: Job<object>[] = [
   holdStepJob,
   receiptJob,
   renewHoldJob,
+  ...SAFETY_JOBS,
 ];

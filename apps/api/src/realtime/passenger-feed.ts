@@ -5,9 +5,11 @@ import type { Context } from '../services/context';
 import { tripOf, viewTrip } from '../services/trips/views';
 import type { Feed } from './feed';
 import { Rooms } from './peer';
+import { Presence } from './presence';
 
 export function passengerFeed(ctx: Context): Feed {
   const byTrip = new Rooms();
+  const presence = new Presence(ctx);
 
   const sendTrip = (tripId: string) =>
     byTrip.refresh(tripId, async () => ({
@@ -26,11 +28,14 @@ export function passengerFeed(ctx: Context): Feed {
     const rider = await riderByTokenHash(ctx.db, tokenHash);
     if (!rider) return undefined;
     return async (message) => {
-      if (message.type === 'unsubscribe')
+      if (message.type === 'unsubscribe') {
+        presence.unfollow(message.tripId, peer);
         return byTrip.leave(message.tripId, peer);
+      }
       if (message.type !== 'subscribe') throw new Refusal('not_found');
       await tripOf(ctx, rider.id, message.tripId);
       byTrip.join(message.tripId, peer);
+      presence.follow(message.tripId, peer);
       // Read again after joining, so that no change falls in between.
       await sendTrip(message.tripId);
     };

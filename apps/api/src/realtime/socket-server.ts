@@ -7,6 +7,7 @@ import { converse } from './conversation';
 import { driverFeed } from './driver-feed';
 import { passengerFeed } from './passenger-feed';
 import { Rooms, TRY_AGAIN } from './peer';
+import { watcherFeed } from './watcher-feed';
 
 const HEARTBEAT_MS = 30_000;
 
@@ -16,7 +17,11 @@ export function serveSockets(ctx: Context, http: Server): WebSocketServer {
     path: SOCKET_PATH,
     maxPayload: LIMITS.socketMessageBytes,
   });
-  const feeds = { passenger: passengerFeed(ctx), driver: driverFeed(ctx) };
+  const feeds = {
+    passenger: passengerFeed(ctx),
+    driver: driverFeed(ctx),
+    watcher: watcherFeed(ctx),
+  };
   const byToken = new Rooms();
   const unanswered = new WeakSet<WebSocket>();
 

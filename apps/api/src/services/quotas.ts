@@ -34,7 +34,16 @@ export async function spendQuotas(ctx: Context, quotas: Quota[], tx: Tx) {
   }
 }
 
+/** For what is left out when it doesn't fit. Uses one of each, or none. */
+export async function fitsQuotas(ctx: Context, quotas: Quota[], tx?: Tx) {
+  let fits = true;
+  for (const quota of quotas)
+    if ((await count(ctx, quota, 1, tx)).used > quota.limit) fits = false;
+  if (!fits) await returnQuotas(ctx, quotas, tx);
+  return fits;
+}
+
 /** For when the thing that was counted did not happen. */
-export async function returnQuotas(ctx: Context, quotas: Quota[]) {
-  for (const quota of quotas) await count(ctx, quota, -1);
+export async function returnQuotas(ctx: Context, quotas: Quota[], tx?: Tx) {
+  for (const quota of quotas) await count(ctx, quota, -1, tx);
 }

@@ -19,6 +19,8 @@ const somewhereNear = ({ lat, lng }: LatLng) => ({
 const surroundingsOf = (ctx: Context, serverUrl: string): Surroundings => ({
   serverUrl,
   onError: (err) => ctx.log.warn({ err }, 'A simulated driver failed'),
+  hearPin: async (tripId) =>
+    (await ctx.db.trips.findByPk(tripId))?.boardingPin ?? undefined,
   async wander(from, home) {
     try {
       const route = await ctx.map.roads.drive(from, somewhereNear(home));

@@ -18,6 +18,8 @@ export interface Surroundings {
   serverUrl: string;
   /** A way to some spot near `home`, to drive while there is no work. */
   wander(from: LatLng, home: LatLng): Promise<RoadRoute | undefined>;
+  /** What the passenger says on getting in, if her trip has a PIN. */
+  hearPin(tripId: string): Promise<string | undefined>;
   onError(error: unknown): void;
 }
 
@@ -77,7 +79,9 @@ export class SimulatedDriver {
     if (status === 'driver_arrived') {
       this.waitedS += seconds;
       if (this.waitedS >= BOARDING_S)
-        this.act(() => this.call('startTrip', { id }));
+        this.act(async () =>
+          this.call('startTrip', { id, pin: await this.world.hearPin(id) })
+        );
       return;
     }
     this.waitedS = 0;

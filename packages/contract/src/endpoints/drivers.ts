@@ -2,7 +2,12 @@
 import { z } from 'zod';
 import type { EndpointTable } from '../endpoint';
 import { vehicleKindSchema } from '../schemas/cities';
-import { driverDetails, positionReport, shiftSchema } from '../schemas/drivers';
+import {
+  driverDetails,
+  pinField,
+  positionReport,
+  shiftSchema,
+} from '../schemas/drivers';
 import {
   blankable,
   byId,
@@ -100,8 +105,9 @@ export const driverEndpoints = {
   },
   startTrip: {
     ...action,
-    summary: 'Start the ride',
+    summary: 'Start the ride, with her PIN if it needs one',
     path: '/driver/trips/:id/start',
+    input: byId.extend({ pin: pinField.optional() }),
   },
   completeTrip: {
     ...action,

@@ -6,6 +6,8 @@ import { accountEndpoints } from './accounts';
 import { driverEndpoints, partnerEndpoints } from './drivers';
 import { paymentEndpoints } from './payments';
 import { placeEndpoints } from './places';
+import { safetyEndpoints } from './safety';
+import { sharingEndpoints } from './sharing';
 import { tripEndpoints } from './trips';
 
 export const endpoints = {
@@ -14,6 +16,8 @@ export const endpoints = {
   ...partnerEndpoints,
   ...paymentEndpoints,
   ...placeEndpoints,
+  ...safetyEndpoints,
+  ...sharingEndpoints,
   ...tripEndpoints,
 };
 

@@ -24,6 +24,9 @@ export const tariffSchema = z.object({
 
 export const PARCEL_CODE = 'parcel';
 
+export const isParcel = (ride: { vehicleType: { code: string } }): boolean =>
+  ride.vehicleType.code === PARCEL_CODE;
+
 export const vehicleKindSchema = tariffSchema.extend({
   id: idField,
   cityId: idField,

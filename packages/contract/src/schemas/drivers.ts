@@ -1,5 +1,6 @@
 // What the driver app and its back office send and see.
 import { z } from 'zod';
+import { saying } from '../field-messages';
 import { musicField } from './accounts';
 import {
   centavosField,
@@ -33,6 +34,15 @@ export const positionReport = poseSchema.extend({
 });
 export type PositionReport = z.infer<typeof positionReport>;
 
+export const pinField = z
+  .string()
+  .max(20)
+  .overwrite((typed) => typed.replace(/[\s-]/g, ''))
+  .refine(
+    (pin) => /^\d{4}$/.test(pin),
+    saying('Escribe los 4 dígitos', 'Enter all 4 digits')
+  );
+
 const errandSchema = z.object({
   pickup: pointSchema,
   dropoff: pointSchema,
@@ -58,6 +68,8 @@ export const assignmentSchema = errandSchema.extend({
   status: tripStatusField,
   version: z.int(),
   passengerFirstName: z.string(),
+  /** Starting the ride takes the PIN that she says. */
+  pinRequired: z.boolean(),
   parcelRecipientName: z.string().nullable(),
   parcelNotes: z.string().nullable(),
   leg: roadRouteSchema.nullable(),

@@ -7,7 +7,7 @@ import { idField } from './fields';
 // The token goes in the first message, since addresses end up in logs.
 const hello = z.object({
   type: z.literal('hello'),
-  role: z.enum(['passenger', 'driver']),
+  role: z.enum(['passenger', 'driver', 'watcher']),
   token: z.string().max(200),
   language: z.enum(LANGS).optional(),
 });

@@ -1,6 +1,6 @@
 // Positions reach the disk in batches.
 import type { Pose } from '@ohtli/contract';
-import type { Db } from '../connection';
+import type { Db, Tx } from '../connection';
 
 export interface Fix extends Pose {
   at: Date;
@@ -35,10 +35,11 @@ export async function saveSightings(db: Db, sightings: Sighting[]) {
   await db.rows(SAVE, [JSON.stringify(sightings)]);
 }
 
-export async function storedFix(db: Db, driverId: string) {
+export async function storedFix(db: Db, driverId: string, tx?: Tx) {
   const [fix] = await db.rows<Fix>(
     'select lat, lng, heading, at from driver_positions where driver_id = $1',
-    [driverId]
+    [driverId],
+    tx
   );
   return fix;
 }

@@ -31,6 +31,7 @@ const TRIP_FIELDS = [
 const SHIFT = `
   select d.online, o.id as "offerId", ${columns('o', ['etaS', 'expiresAt'])},
     ${columns('t', TRIP_FIELDS)},
+    t.boarding_pin is not null as "pinRequired",
     t.payment_method->>'kind' as "paymentKind", u.name as "passengerName"
   from drivers d
   left join offers o on o.driver_id = d.id and o.status = 'open'

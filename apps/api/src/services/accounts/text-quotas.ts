@@ -19,3 +19,19 @@ export const textQuotas = (accountPhone: string, to: string): Quota[] => [
   },
   ...(isMexicanPhone(to) ? [] : [FOREIGN_TEXTS]),
 ];
+
+/**
+ * Each urgent purpose has its own allowance, which no other text can use up,
+ * and which holds for foreign numbers too.
+ */
+export const urgentTextQuotas = (
+  accountPhone: string,
+  purpose: 'emergency' | 'check-in'
+): Quota[] => [
+  {
+    key: `${purpose} texts ${accountPhone}`,
+    limit: 30,
+    windowS: DAY_S,
+    refusal: 'too_many_texts',
+  },
+];

@@ -5,12 +5,18 @@ import type { Dated } from '../../utils/dated';
 
 export class Leg {
   private readonly path: RoutePath;
+  private readonly quotedPath?: RoutePath;
 
+  /** `quoted` is the route that she was shown, given once she is aboard. */
   constructor(
     readonly tripId: string,
-    private readonly route: RoadRoute
+    private readonly route: RoadRoute,
+    quoted?: string | null
   ) {
     this.path = new RoutePath(route.polyline);
+    if (quoted)
+      this.quotedPath =
+        quoted === route.polyline ? this.path : new RoutePath(quoted);
   }
 
   /** What is left to drive, and how far the car is from the route. */
@@ -24,5 +30,15 @@ export class Leg {
       etaS: Math.round(this.route.durationS * left),
     };
     return { position, offM };
+  }
+
+  /**
+   * How far the car is from the quoted route, while she is aboard. A leg is
+   * rerouted to follow the car, so its own `offM` would hide any detour.
+   */
+  detourM(fix: Fix, offM: number): number | undefined {
+    return this.quotedPath === this.path
+      ? offM
+      : this.quotedPath?.locate(fix).offM;
   }
 }

@@ -10,6 +10,7 @@ import type { Fix } from '../../database/queries/positions';
 import { isUnroutable } from '../../maps/roads';
 import { routeInTraffic } from '../cities/traffic';
 import type { Context } from '../context';
+import { lookOut } from '../safety/lookout';
 import { reviseTrip, withLockedTrip } from '../trips/locked-trip';
 
 const OFF_ROUTE_M = 75;
@@ -74,4 +75,7 @@ export async function recordPosition(
     track.reroutedAt = now;
     ctx.background.run('Rerouting', () => reroute(ctx, leg.tripId, fix));
   }
+  const detourM = leg.detourM(fix, offM);
+  if (detourM !== undefined)
+    await lookOut(ctx, track, { tripId: leg.tripId, fix, detourM });
 }

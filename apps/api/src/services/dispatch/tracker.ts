@@ -1,8 +1,8 @@
 // What this server remembers of the cars that report to it, so that a position
 // costs no query.
-import type { RoadRoute } from '@ohtli/contract';
+import { PARCEL_CODE, type RideWatch, type RoadRoute } from '@ohtli/contract';
 import { LRUCache } from 'lru-cache';
-import type { Db } from '../../database/connection';
+import type { Db, Tx } from '../../database/connection';
 import {
   saveSightings,
   storedFix,
@@ -16,10 +16,19 @@ export interface Track {
   reroutedAt?: Date;
   /** Resolves to nothing for a driver with no trip. */
   leg?: Promise<Leg | undefined>;
+  ride?: { tripId: string; watch: Promise<RideWatch> };
 }
 
-const CURRENT_LEG =
-  'select id, leg from trips where driver_id = $1 and ended_at is null';
+const CURRENT_LEG = `
+  select id, leg, case when status = 'in_progress'
+    and vehicle_type->>'code' <> '${PARCEL_CODE}' then polyline end as quoted
+  from trips where driver_id = $1 and ended_at is null`;
+
+interface CurrentLeg {
+  id: string;
+  leg: RoadRoute;
+  quoted: string | null;
+}
 
 // Enough to outlast a short database outage without growing for ever.
 const MOST_UNSAVED = 200_000;
@@ -39,15 +48,13 @@ export class Tracker {
 
   legOf(driverId: string): Promise<Leg | undefined> {
     const track = this.trackOf(driverId);
-    track.leg ??= this.db
-      .rows<{ id: string; leg: RoadRoute }>(CURRENT_LEG, [driverId])
-      .then(
-        ([trip]) => trip && new Leg(trip.id, trip.leg),
-        (error: unknown) => {
-          this.forgetLeg(driverId);
-          throw error;
-        }
-      );
+    track.leg ??= this.db.rows<CurrentLeg>(CURRENT_LEG, [driverId]).then(
+      ([trip]) => trip && new Leg(trip.id, trip.leg, trip.quoted),
+      (error: unknown) => {
+        this.forgetLeg(driverId);
+        throw error;
+      }
+    );
     return track.leg;
   }
 
@@ -60,8 +67,8 @@ export class Tracker {
   }
 
   /** The car may report to another server, so the stored fix may be newer. */
-  async latestFix(driverId: string): Promise<Fix | undefined> {
-    const stored = await storedFix(this.db, driverId);
+  async latestFix(driverId: string, tx?: Tx): Promise<Fix | undefined> {
+    const stored = await storedFix(this.db, driverId, tx);
     const local = this.tracks.peek(driverId)?.fix;
     return local && (!stored || local.at > stored.at) ? local : stored;
   }

@@ -54,8 +54,8 @@ export async function resolveAlert(
     if (alert.resolvedAt) return;
     const resolvedAt = ctx.clock.now();
     await alert.update({ ...verdict, resolvedAt }, { transaction });
-    if (alert.kind === 'emergency')
-      await reviseTrip(ctx, trip, { emergencyAt: null }, transaction);
+    const changes = alert.kind === 'emergency' ? { emergencyAt: null } : {};
+    await reviseTrip(ctx, trip, changes, transaction);
   });
   return describeAlert(ctx, alert.get());
 }

@@ -13,6 +13,7 @@ import type { Context } from '../context';
 import { followSearch } from '../dispatch/offers';
 import { renewOldHold } from '../payments/renewal';
 import { settlePayment } from '../payments/settlement';
+import { SAFETY_CONSEQUENCES } from '../safety/duties';
 import { textBookingNews } from './booking-news';
 import type { Consequence, Move } from './consequence';
 import { reviseTrip } from './locked-trip';
@@ -22,6 +23,7 @@ const CONSEQUENCES: Consequence[] = [
   renewOldHold,
   settlePayment,
   textBookingNews,
+  ...SAFETY_CONSEQUENCES,
 ];
 
 /** The timestamp that a status sets, and the deadlines that it starts. */

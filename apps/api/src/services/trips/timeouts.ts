@@ -1,5 +1,6 @@
 // No trip waits for ever: not for its hour, a driver, or a silent car.
 import { WAITS } from '@ohtli/contract';
+import { raiseAlert } from '../safety/alerts';
 import { cancelForDriver } from './cancellation';
 import { tripDeadline } from './deadline';
 import { reviseTrip } from './locked-trip';
@@ -38,6 +39,6 @@ export const flagStalledRides = tripDeadline(
     and ${driverSilentFor(WAITS.silenceDuringRide)}`,
   async (ctx, trip, tx) => {
     await reviseTrip(ctx, trip, { stalledAt: ctx.clock.now() }, tx);
-    ctx.log.warn({ tripId: trip.id }, 'A driver went silent during a ride');
+    await raiseAlert(ctx, trip, { kind: 'driver_silent' }, tx);
   }
 );

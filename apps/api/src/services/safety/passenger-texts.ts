@@ -1,0 +1,81 @@
+// Safety news that reaches her by SMS, since there is no push vendor.
+import type { Bilingual } from '@ohtli/contract';
+import type { Lane } from '../../database/job-queue';
+import type { TripRow } from '../../database/models/trips';
+import { isFollowed } from '../../database/queries/followers';
+import { found } from '../../errors/refusal';
+import {
+  ARRIVAL_REMINDER,
+  CHECK_IN_TEXTS,
+  driverArrivedText,
+} from '../../i18n/safety-texts';
+import { textQuotas, urgentTextQuotas } from '../accounts/text-quotas';
+import { enqueue, type Job } from '../job';
+import { fitsQuotas, returnQuotas } from '../quotas';
+import type { Consequence } from '../trips/consequence';
+
+interface News {
+  name: string;
+  lane: Lane;
+  /** Nothing, if it is no longer true when the job runs. */
+  words(trip: TripRow): Bilingual | null;
+  /** Otherwise an app that follows the trip live shows it, and no text is sent. */
+  evenIfFollowed?: true;
+}
+
+const newsJob = (news: News): Job<{ tripId: string }> => ({
+  name: news.name,
+  lane: news.lane,
+  async run(ctx, { tripId }) {
+    if (!news.evenIfFollowed && (await isFollowed(ctx.db, tripId))) return;
+    const trip = found(await ctx.db.trips.findByPk(tripId));
+    const { phone, language } = found(await ctx.db.users.findByPk(trip.userId));
+    const words = news.words(trip);
+    if (!words || !phone) return;
+
+    const urgent = news.lane === 'urgent';
+    const quotas = urgent
+      ? urgentTextQuotas(phone, 'check-in')
+      : textQuotas(phone, phone);
+    if (!(await fitsQuotas(ctx, quotas))) return;
+    try {
+      await ctx.sms.send({ to: phone, text: words[language] }, { urgent });
+    } catch (error) {
+      await returnQuotas(ctx, quotas);
+      throw error;
+    }
+  },
+});
+
+export const driverArrivedJob = newsJob({
+  name: 'driver-arrived',
+  lane: 'texts',
+  words: ({ status, driver }) =>
+    status === 'driver_arrived' && driver ? driverArrivedText(driver) : null,
+});
+
+const question = ({ checkIn }: TripRow) => checkIn && CHECK_IN_TEXTS[checkIn];
+
+export const watcherQuestionJob = newsJob({
+  name: 'watcher-question',
+  lane: 'texts',
+  words: question,
+});
+
+export const checkInJob = newsJob({
+  name: 'check-in',
+  lane: 'urgent',
+  words: question,
+});
+
+export const arrivalReminderJob = newsJob({
+  name: 'arrival-reminder',
+  lane: 'texts',
+  words: (trip) => (trip.arrivedSafelyAt ? null : ARRIVAL_REMINDER),
+  evenIfFollowed: true,
+});
+
+export const tellOfDriverArrival: Consequence = async (ctx, trip, move, tx) => {
+  if (move.to !== 'driver_arrived') return;
+  await enqueue(ctx, driverArrivedJob, { tripId: trip.id }, tx);
+};
