@@ -2,6 +2,7 @@
 // bring zod into every page.
 import {
   requestFor,
+  SERVER_TIME_HEADER,
   type EndpointName,
   type Endpoints,
   type InputOf,
@@ -9,6 +10,7 @@ import {
   type ReplyOf,
 } from '@ohtli/contract';
 import { inPageLanguage, language } from './language';
+import { setServerTime } from './server-clock';
 
 export type Outcome<Data> =
   { data: Data; error?: undefined } | { data?: undefined; error: RefusalBody };
@@ -53,6 +55,8 @@ export const askServer =
         body: 'data' in request ? JSON.stringify(request.data) : undefined,
         signal: AbortSignal.timeout(TIMEOUT_MS),
       });
+      const now = response.headers.get(SERVER_TIME_HEADER);
+      if (now) setServerTime(Number(now));
       return (await response.json()) as Outcome<ReplyOf<Name>>;
     } catch {
       return { error: UNREACHABLE };

@@ -1,9 +1,6 @@
 // The shared trip's page, at /t/TOKEN.
-import { Masthead } from '../../components/Masthead';
-import { inPageLanguage } from '../../language';
 import { showPage } from '../../show-page';
+import { SharedTripPage } from './SharedTripPage';
+import { WORDS } from './words';
 
-showPage(
-  inPageLanguage({ es: 'Viaje compartido', en: 'Shared trip' }),
-  <Masthead />
-);
+showPage(WORDS.title, <SharedTripPage />);
