@@ -5,6 +5,7 @@ import {
   metresBetween,
   offsetM,
   pointBetween,
+  shortestTurn,
   type LatLng,
 } from './geo';
 
@@ -26,6 +27,13 @@ interface Stretch {
   lengthM: number;
 }
 
+// Each doubt counts like so many metres between a car and a stretch.
+const jumpDoubtM = (forwardM: number) =>
+  Math.min(25, forwardM < 0 ? -0.5 * forwardM : 0.1 * forwardM);
+
+const headingDoubtM = (road: number, car = road) =>
+  Math.abs(shortestTurn(road, car)) > 135 ? 22 : 0;
+
 export class RoutePath {
   readonly points: LatLng[];
   readonly lengthM: number = 0;
@@ -41,16 +49,31 @@ export class RoutePath {
     }
   }
 
-  /** How far along the line a point is, and how far off it. */
-  locate(point: LatLng): { alongM: number; offM: number } {
+  /**
+   * How far along the line a car is, and how far off it. Where the line passes
+   * a spot twice, the car's heading and where it last was tell which time.
+   */
+  locate(
+    car: LatLng & { heading?: number },
+    lastAlongM?: number
+  ): { alongM: number; offM: number } {
     let best = { alongM: 0, offM: Infinity };
+    let leastDoubtM = Infinity;
     for (const { from, to, startM, lengthM } of this.stretches) {
-      const [x, y] = offsetM(from, point);
+      const [x, y] = offsetM(from, car);
       const [dx, dy] = offsetM(from, to);
       const projected = lengthM && (x * dx + y * dy) / lengthM ** 2;
       const share = Math.min(1, Math.max(0, projected));
       const offM = Math.sqrt((x - dx * share) ** 2 + (y - dy * share) ** 2);
-      if (offM < best.offM) best = { alongM: startM + lengthM * share, offM };
+      if (offM >= leastDoubtM) continue;
+
+      const alongM = startM + lengthM * share;
+      const doubtM =
+        offM +
+        jumpDoubtM(alongM - (lastAlongM ?? alongM)) +
+        headingDoubtM(headingBetween(from, to), car.heading);
+      if (doubtM < leastDoubtM)
+        [best, leastDoubtM] = [{ alongM, offM }, doubtM];
     }
     return best;
   }

@@ -6,6 +6,7 @@ import type { Dated } from '../../utils/dated';
 export class Leg {
   private readonly path: RoutePath;
   private readonly quotedPath?: RoutePath;
+  private lastAlongM?: number;
 
   /** `quoted` is the route that she was shown, given once she is aboard. */
   constructor(
@@ -21,7 +22,8 @@ export class Leg {
 
   /** What is left to drive, and how far the car is from the route. */
   measure(fix: Fix): { position: Dated<CarPosition>; offM: number } {
-    const { alongM, offM } = this.path.locate(fix);
+    const { alongM, offM } = this.path.locate(fix, this.lastAlongM);
+    this.lastAlongM = alongM;
     const left = this.path.lengthM && 1 - alongM / this.path.lengthM;
     const position = {
       ...fix,
