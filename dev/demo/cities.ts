@@ -2,7 +2,7 @@
 import { PAYMENT_KINDS } from '@ohtli/contract';
 import type { Polygon } from 'geojson';
 
-const box = (
+export const box = (
   west: number,
   south: number,
   east: number,
@@ -49,6 +49,11 @@ export const DEMO_CITIES = [
     ...open,
     name: 'Ciudad de México',
     boundary: box(-99.3, 19.25, -99.0, 19.55),
+    // Fitted to metered taxi trips by `npm run accuracy`: see docs/maps.md.
+    trafficFactors: [
+      2.32, 2.28, 2.24, 2.26, 2.36, 2.38, 2.34, 2.35, 2.5, 2.69, 2.59, 2.28,
+      2.29, 2.44, 2.48, 2.4, 2.38, 2.48, 2.66, 2.59, 2.39, 2.36, 2.32, 2.31,
+    ],
     vehicleTypes: [
       vehicle('car', 'Auto', 4, 0.18, [1500, 620, 210, 4500]),
       vehicle('van', 'Van', 6, 0.25, [2500, 1000, 330, 7500]),

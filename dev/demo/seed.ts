@@ -1,10 +1,24 @@
 // Fills an empty database with the demo's cities and test logins.
+import type { Db, Tx } from '@ohtli/api/database/connection';
+import { hasStreets } from '@ohtli/api/maps/coverage';
 import type { Context } from '@ohtli/api/services/context';
 import { openAccount } from '@ohtli/api/services/accounts/sessions';
 import { setEmployer } from '@ohtli/api/services/payments/companies';
 import { phoneField } from '@ohtli/contract';
 import { DEMO_CITIES } from './cities';
 import { TEST_LOGINS } from './logins';
+
+/** A demo city is active when the map has its streets. */
+export async function fitDemoCitiesToMap(db: Db, transaction: Tx) {
+  const cities = await db.cities.findAll({
+    where: { name: DEMO_CITIES.map(({ name }) => name) },
+    transaction,
+  });
+  for (const city of cities) {
+    const active = await hasStreets(db, city.boundary, transaction);
+    await city.update({ active }, { transaction });
+  }
+}
 
 export async function seedDemo(ctx: Context): Promise<void> {
   const { db } = ctx;
@@ -19,6 +33,7 @@ export async function seedDemo(ctx: Context): Promise<void> {
         { transaction }
       );
     }
+    await fitDemoCitiesToMap(db, transaction);
     for (const { phone, name, company } of TEST_LOGINS) {
       if (!name) continue;
       const user = await openAccount(

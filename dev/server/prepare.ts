@@ -12,6 +12,7 @@ import { migrateDatabase } from '@ohtli/api/database/migrate';
 import { importMap, mapIdOf } from '@ohtli/api/maps/import/import-map';
 import { latestImport } from '@ohtli/api/maps/street-map';
 import { demoExtract } from '../demo/map';
+import { fitDemoCitiesToMap } from '../demo/seed';
 import { ensureDatabase } from './databases';
 
 export async function prepareDatabase(
@@ -27,8 +28,11 @@ export async function prepareDatabase(
     const file = environment.MAP_FILE ?? join(scratch, 'demo.osm.pbf');
     if (!environment.MAP_FILE) await writeFile(file, demoExtract());
     const current = await latestImport(db, MAP_DIR);
-    if (current?.id !== (await mapIdOf([file])))
-      await importMap(db, MAP_DIR, [file], report);
+    if (current?.id !== (await mapIdOf([file]))) {
+      await importMap(db, MAP_DIR, [file], report, (tx) =>
+        fitDemoCitiesToMap(db, tx)
+      );
+    }
   } finally {
     await db.close();
     await rm(scratch, { recursive: true });

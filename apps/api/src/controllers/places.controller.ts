@@ -7,7 +7,7 @@ import { findPlaces, namePoint } from '../services/places/find-places';
 import type { Controller } from './handler';
 
 export const placesController: Controller<typeof placeEndpoints> = {
-  searchPlaces: (ctx, { input }) => findPlaces(ctx, input),
+  searchPlaces: (ctx, { input, language }) => findPlaces(ctx, input, language),
   getPlaceAt: (ctx, { input, language }) => namePoint(ctx, input, language),
   listRecentPlaces: (ctx, { caller }) => recentDropoffs(ctx.db, caller.id),
   getCityAt: (ctx, { input }) => describeCityAt(ctx, input),

@@ -38,6 +38,13 @@ const SNAP_M = 400;
 const IN_FLIGHT = 3;
 const MOST_WAITING = 200;
 
+// In traffic an expressway is hardly quicker than an avenue, and metered trips
+// are predicted better when it is timed like one. It is not avoided for that.
+const CITY_CAR = {
+  costing: 'auto',
+  costing_options: { auto: { top_speed: 50, speed_penalty_factor: 0 } },
+};
+
 const onRoad = ({ lat, lng }: LatLng) => ({
   lat,
   lon: lng,
@@ -49,6 +56,7 @@ const atKerb = (point: LatLng) => ({
   ...onRoad(point),
   search_filter: {
     exclude_tunnel: true,
+    exclude_bridge: true,
     exclude_ramp: true,
     max_road_class: 'primary',
   },
@@ -126,7 +134,7 @@ export class Roads {
     }
     try {
       return (await this.limit(() =>
-        this.actor[action]({ ...query, costing: 'auto' })
+        this.actor[action]({ ...query, ...CITY_CAR })
       )) as Reply;
     } catch (error) {
       const code = REFUSAL_BY_ERROR[(error as { code: number }).code];

@@ -3,8 +3,12 @@ import { existsSync } from 'node:fs';
 import { resolve } from 'node:path';
 import type { LatLng } from '@ohtli/contract';
 import type { Db } from '../database/connection';
+import { MapQueries } from '../database/queries/places';
 import { Refusal } from '../errors/refusal';
 import { Roads } from './roads';
+import type { Described } from './search/found';
+import { namePin, PIN_SURROUNDINGS_M } from './search/name-pin';
+import { PlaceSearch } from './search/place-search';
 
 export type Bounds = [west: number, south: number, east: number, north: number];
 
@@ -25,23 +29,52 @@ export async function latestImport(db: Db, mapDir: string) {
     : undefined;
 }
 
+interface LoadedMap extends MapImport {
+  roads: Roads;
+  queries: MapQueries;
+  places: PlaceSearch;
+}
+
 export class StreetMap {
-  private constructor(private readonly loaded?: MapImport & { roads: Roads }) {}
+  private constructor(private readonly loaded?: LoadedMap) {}
 
   static async open(db: Db, mapDir: string): Promise<StreetMap> {
     const latest = await latestImport(db, mapDir);
-    return new StreetMap(
-      latest && { ...latest, roads: Roads.open(graphDirOf(mapDir, latest.id)) }
-    );
+    if (!latest) return new StreetMap();
+    const queries = new MapQueries(db, latest.id);
+    return new StreetMap({
+      ...latest,
+      queries,
+      roads: Roads.open(graphDirOf(mapDir, latest.id)),
+      places: await PlaceSearch.open(queries),
+    });
   }
 
   get ready(): boolean {
     return this.loaded !== undefined;
   }
 
-  get roads(): Roads {
+  private get inUse(): LoadedMap {
     if (!this.loaded) throw new Refusal('map_unavailable');
-    return this.loaded.roads;
+    return this.loaded;
+  }
+
+  get roads(): Roads {
+    return this.inUse.roads;
+  }
+
+  get places(): PlaceSearch {
+    return this.inUse.places;
+  }
+
+  async describe(pin: LatLng): Promise<Described> {
+    const { roads, queries } = this.inUse;
+    const [kerbNames, neighbours] = await Promise.all([
+      roads.streetNamesAt(pin),
+      queries.neighboursOf(pin, PIN_SURROUNDINGS_M),
+    ]);
+    if (!kerbNames) throw new Refusal('no_street_nearby');
+    return namePin(pin, kerbNames, neighbours);
   }
 
   covers({ lat, lng }: LatLng): boolean {

@@ -16,9 +16,9 @@ const BUILD_TILES = join(
   'valhalla_build_tiles'
 );
 
-/** `graphDir` appears whole or not at all. */
+/** `graphDir` appears whole or not at all. False if it was there already. */
 export async function buildGraph(files: string[], graphDir: string) {
-  if (existsSync(graphDir)) return;
+  if (existsSync(graphDir)) return false;
   await mkdir(dirname(graphDir), { recursive: true });
   const workDir = await mkdtemp(`${graphDir}.building-`);
   const config = join(workDir, 'config.json');
@@ -37,6 +37,7 @@ export async function buildGraph(files: string[], graphDir: string) {
       }
     );
     await rename(built, graphDir);
+    return true;
   } finally {
     await rm(workDir, { recursive: true, force: true });
   }

@@ -1,77 +1,52 @@
-// Cuts the map into vector tiles with three layers: areas, roads and labels.
+// Cuts layers into vector tiles, in place of the last map's.
 import { gzipSync } from 'node:zlib';
 import { fromGeojsonVt } from '@maplibre/vt-pbf';
-import type { Feature, Geometry } from 'geojson';
+import type { Feature } from 'geojson';
 import GeoJSONVT from 'geojson-vt';
 import type { Db, Tx } from '../../database/connection';
 import type { TileAddress } from '../tiles';
-import { roadRank, type MapFeature } from './map-features';
+import { FIRST_ZOOM } from './tile-layers';
 
 const DEEPEST_ZOOM = 14;
 
-function layersOf(features: MapFeature[]) {
-  const layers = {
-    areas: [] as Feature[],
-    roads: [] as Feature[],
-    labels: [] as Feature[],
-  };
-  const draw = (layer: Feature[], geometry: Geometry, properties: object) =>
-    layer.push({ type: 'Feature', geometry, properties });
-
-  for (const { tags, line } of features) {
-    const { name } = tags;
-    const rank = roadRank(tags);
-    if (rank) {
-      draw(
-        layers.roads,
-        { type: 'LineString', coordinates: line },
-        { kind: rank, name }
-      );
-    } else if (
-      line.length > 3 &&
-      (tags.leisure === 'park' || tags.natural === 'water')
-    ) {
-      draw(
-        layers.areas,
-        { type: 'Polygon', coordinates: [line] },
-        { kind: tags.leisure ? 'park' : 'water' }
-      );
-    } else if (line.length === 1 && tags.place) {
-      draw(
-        layers.labels,
-        { type: 'MultiPoint', coordinates: line },
-        { kind: 'neighbourhood', name }
-      );
-    }
-  }
-  return layers;
-}
+const quartersOf = ({ z, x, y }: TileAddress): TileAddress[] =>
+  [0, 1, 2, 3].map((quarter) => ({
+    z: z + 1,
+    x: x * 2 + (quarter % 2),
+    y: y * 2 + (quarter >> 1),
+  }));
 
 export async function cutTiles(
   db: Db,
-  features: MapFeature[],
+  layers: Record<string, Feature[]>,
   tx: Tx
 ): Promise<number> {
-  const indexes = Object.entries(layersOf(features)).map(
-    ([name, features]) => ({
-      name,
-      index: new GeoJSONVT(
-        { type: 'FeatureCollection', features },
-        { maxZoom: DEEPEST_ZOOM }
-      ),
-    })
-  );
+  const indexes = Object.entries(layers).map(([name, features]) => ({
+    name,
+    index: new GeoJSONVT(
+      { type: 'FeatureCollection', features },
+      { maxZoom: DEEPEST_ZOOM }
+    ),
+  }));
   await db.rows('delete from map_tiles', [], tx);
 
   let count = 0;
   const waiting: TileAddress[] = [{ z: 0, x: 0, y: 0 }];
   for (const { z, x, y } of waiting) {
-    const layers = indexes.flatMap(({ name, index }) => {
+    const drawn = indexes.flatMap(({ name, index }) => {
       const tile = index.getTile(z, x, y);
-      return tile ? [[name, tile] as const] : [];
+      if (!tile) return [];
+      const features = tile.features.filter(
+        ({ tags }) => z >= (FIRST_ZOOM[String(tags?.kind)] ?? 0)
+      );
+      return [[name, { ...tile, features }] as const];
     });
-    if (layers.length === 0) continue;
-    const bytes = fromGeojsonVt(Object.fromEntries(layers), {
+    // A tile with nothing to draw at its zoom may have something below it.
+    if (drawn.length > 0 && z < DEEPEST_ZOOM)
+      waiting.push(...quartersOf({ z, x, y }));
+    if (drawn.every(([, { features }]) => features.length === 0)) continue;
+
+    const bytes = fromGeojsonVt(Object.fromEntries(drawn), {
       version: 2,
       extent: 4096,
     });
@@ -81,14 +56,6 @@ export async function cutTiles(
       tx
     );
     count += 1;
-    if (z === DEEPEST_ZOOM) continue;
-    for (const quarter of [0, 1, 2, 3]) {
-      waiting.push({
-        z: z + 1,
-        x: x * 2 + (quarter % 2),
-        y: y * 2 + (quarter >> 1),
-      });
-    }
   }
   return count;
 }

@@ -3,13 +3,19 @@
 import { createHash } from 'node:crypto';
 import { createReadStream } from 'node:fs';
 import { rm } from 'node:fs/promises';
-import type { Db } from '../../database/connection';
+import type { Db, Tx } from '../../database/connection';
 import { reasonOf, SetupError } from '../../errors/setup-error';
-import { graphDirOf, type Bounds } from '../street-map';
+import { activeCitiesWithoutStreets } from '../coverage';
+import { graphDirOf } from '../street-map';
 import { buildGraph } from './build-graph';
 import { cutTiles } from './cut-tiles';
-import { indexPlaces } from './index-places';
-import { readFeatures, roadRank, type MapFeature } from './map-features';
+import { boundsOf, streetSpots } from './extent';
+import { Gazetteer } from './gazetteer';
+import { landmarksOf } from './landmarks';
+import { MapFeatures } from './map-features';
+import type { Report } from './read-extract';
+import { MAP_TABLES, storeRows } from './store-rows';
+import { tileLayers } from './tile-layers';
 
 /** The same files give the same id on every server. */
 export async function mapIdOf(files: string[]): Promise<string> {
@@ -25,53 +31,90 @@ export async function mapIdOf(files: string[]): Promise<string> {
   return hash.digest('hex').slice(0, 16);
 }
 
-function boundsOf(features: MapFeature[]): Bounds {
-  let [west, south, east, north] = [180, 90, -180, -90];
-  for (const [lng = 0, lat = 0] of features.flatMap(({ line }) => line)) {
-    west = Math.min(west, lng);
-    south = Math.min(south, lat);
-    east = Math.max(east, lng);
-    north = Math.max(north, lat);
-  }
-  return [west, south, east, north];
-}
-
-// Servers route on the map before this one until they restart, so it stays.
+// Servers use the map before this one until they restart, so it stays.
 const FORGET_OLD_IMPORTS = `
   delete from map_imports where id not in (
     select id from map_imports group by id order by max(serial) desc limit 2)
   returning id`;
 
+/** Resolves to the ids of the maps that are no longer kept. */
+async function storeMap(
+  db: Db,
+  id: string,
+  features: MapFeatures,
+  report: Report,
+  tx: Tx
+) {
+  await db.rows(
+    'insert into map_imports (id, bounds) values ($1, $2)',
+    [id, JSON.stringify(boundsOf(features.roads))],
+    tx
+  );
+  const old = await db.rows<{ id: string }>(FORGET_OLD_IMPORTS, [], tx);
+  const forgotten = old.map((map) => map.id);
+  for (const table of MAP_TABLES) {
+    await db.rows(
+      `delete from ${table} where map_id = any($1)`,
+      [[id, ...forgotten]],
+      tx
+    );
+  }
+
+  report('Indexing places');
+  const landmarks = landmarksOf(features.sites);
+  await storeRows(db, id, streetSpots(features.roads), tx);
+  const { places, houses } = await storeRows(
+    db,
+    id,
+    new Gazetteer(features, landmarks).rows(),
+    tx
+  );
+  await db.rows(`analyze ${MAP_TABLES.join()}`, [], tx);
+
+  report('Cutting tiles');
+  const tiles = await cutTiles(db, tileLayers(features, landmarks), tx);
+  report(`Made ${places} places, ${houses} house numbers and ${tiles} tiles`);
+  return forgotten;
+}
+
+async function refuseToStrandCities(db: Db, alreadyWithout: string[], tx: Tx) {
+  const without = await activeCitiesWithoutStreets(db, tx);
+  const stranded = without.filter((name) => !alreadyWithout.includes(name));
+  if (stranded.length === 0) return;
+  throw new SetupError(
+    `The new map has no streets in ${stranded.join(', ')}, so the old one stays. An import replaces the whole map: give it the extracts of every active city, or deactivate the city first.`
+  );
+}
+
+/** `alongside` makes changes that must take effect with the map, or not at all. */
 export async function importMap(
   db: Db,
   mapDir: string,
   files: string[],
-  report: (progress: string) => void
+  report: Report,
+  alongside?: (tx: Tx) => Promise<void>
 ) {
   const id = await mapIdOf(files);
-  let features: MapFeature[] = [];
-  for (const file of files) {
-    report(`Reading ${file}`);
-    const found = await readFeatures(file);
-    if (!found.some(({ tags }) => roadRank(tags)))
-      throw new SetupError(`${file} has no streets.`);
-    features = features.concat(found);
-  }
+  const features = new MapFeatures();
+  for (const file of files) await features.read(file, report);
 
   report('Building routes');
-  await buildGraph(files, graphDirOf(mapDir, id));
-
-  const forgotten = await db.transaction(async (tx) => {
-    report(`Indexed ${await indexPlaces(db, features, tx)} places`);
-    report(`Cut ${await cutTiles(db, features, tx)} tiles`);
-    await db.rows(
-      'insert into map_imports (id, bounds) values ($1, $2)',
-      [id, JSON.stringify(boundsOf(features))],
-      tx
-    );
-    return db.rows<{ id: string }>(FORGET_OLD_IMPORTS, [], tx);
-  });
-  for (const old of forgotten) {
-    await rm(graphDirOf(mapDir, old.id), { recursive: true, force: true });
+  const isNew = await buildGraph(files, graphDirOf(mapDir, id));
+  let unused = isNew ? [id] : [];
+  try {
+    unused = await db.transaction(async (tx) => {
+      await db.rows('lock table map_imports in exclusive mode', [], tx);
+      const alreadyWithout = await activeCitiesWithoutStreets(db, tx);
+      const forgotten = await storeMap(db, id, features, report, tx);
+      // No city is activated between the check and the commit.
+      await db.rows('lock table cities in share row exclusive mode', [], tx);
+      await alongside?.(tx);
+      await refuseToStrandCities(db, alreadyWithout, tx);
+      return forgotten;
+    });
+  } finally {
+    for (const old of unused) {
+      await rm(graphDirOf(mapDir, old), { recursive: true, force: true });
+    }
   }
 }

@@ -1,4 +1,5 @@
 // Fits a traffic factor for each hour to the time that rides really took.
+import { sumOf } from '../../utils/lists';
 
 export interface TimedRide {
   /** Local, from 0 to 23. A ride without one counts for the whole day only. */
@@ -21,11 +22,10 @@ const ADJACENT_HOUR_WEIGHT = 0.5;
 // An hour needs this many rides to count as much as the whole day's factor.
 const RIDES_TO_TRUST = 15;
 
-const weightOf = (samples: Sample[]) =>
-  samples.reduce((sum, { weight }) => sum + weight, 0);
+const weightOf = (samples: Sample[]) => sumOf(samples, ({ weight }) => weight);
 
 const meanOf = (samples: Sample[]) =>
-  samples.reduce((sum, { slowness, weight }) => sum + slowness * weight, 0) /
+  sumOf(samples, ({ slowness, weight }) => slowness * weight) /
   weightOf(samples);
 
 function withoutOutliers(samples: Sample[]): Sample[] {

@@ -1,23 +1,36 @@
 // Places by name, and the name of a point.
-import type { Lang, LatLng, Parsed, Place } from '@ohtli/contract';
-import { Refusal } from '../../errors/refusal';
-import { placesMatching } from '../../maps/place-index';
+import type { Bilingual, Lang, LatLng, Parsed, Place } from '@ohtli/contract';
+import type { Described } from '../../maps/search/found';
+import { briefly } from '../../maps/search/street-names';
 import type { Context } from '../context';
 
-const SUGGESTIONS = 8;
-const UNNAMED_STREET = { es: 'Calle sin nombre', en: 'Unnamed street' };
+const NEAR: Bilingual = { es: 'Cerca de', en: 'Near' };
+
+function asPlace(ctx: Context, found: Described, language: Lang): Place {
+  const { kind, name, lat, lng, approximate, near, neighbourhood } = found;
+  // A street is known by its neighbourhood, where the map has one.
+  const needsNear = near && !(kind === 'street' && neighbourhood);
+  const street =
+    found.street ?? (needsNear && `${NEAR[language]} ${briefly(near)}`);
+  const address = [street, neighbourhood, ctx.cities.at(found)?.name]
+    .filter(Boolean)
+    .join(', ');
+  return { kind, name, address, lat, lng, approximate };
+}
 
 export async function findPlaces(
   ctx: Context,
-  { q, ...near }: Parsed<'searchPlaces'>
+  { q, lat, lng }: Parsed<'searchPlaces'>,
+  language: Lang
 ): Promise<Place[]> {
-  const places = await placesMatching(ctx.db, q, near);
-  return places
-    .flatMap((place) => {
-      const city = ctx.cities.at(place);
-      return city ? { ...place, address: place.address || city.name } : [];
-    })
-    .slice(0, SUGGESTIONS);
+  const cities = {
+    names: ctx.cities.active.map(({ name }) => name),
+    nameAt: (point: LatLng) => ctx.cities.at(point)?.name,
+  };
+  const near =
+    lat === undefined || lng === undefined ? undefined : { lat, lng };
+  const found = await ctx.map.places.find(q, cities, near);
+  return found.map((place) => asPlace(ctx, place, language));
 }
 
 export async function namePoint(
@@ -25,9 +38,6 @@ export async function namePoint(
   point: LatLng,
   language: Lang
 ): Promise<Place> {
-  const city = ctx.cities.serving(point);
-  const streets = await ctx.map.roads.streetNamesAt(point);
-  if (!streets) throw new Refusal('no_street_nearby');
-  const name = streets.slice(0, 2).join(' y ') || UNNAMED_STREET[language];
-  return { ...point, name, address: city.name, kind: 'street' };
+  ctx.cities.serving(point);
+  return asPlace(ctx, await ctx.map.describe(point), language);
 }

@@ -1,0 +1,78 @@
+// Splits what she typed or pasted into its parts: the place, then its colonia,
+// postcode and city, whether or not commas divide them.
+import { FILLERS, STREET_TYPES } from '../words/lexicon';
+import { plainText, readWords, wordsOf, type Word } from '../words/words';
+
+export interface SplitAddress {
+  parts: Word[][];
+  /** One of the cities' names, if she gave it. It is not among the parts. */
+  city?: string;
+}
+
+export const CONNECTORS = new Set(['y', 'e', 'con', 'esquina', 'entre']);
+
+const REWRITES: [RegExp, string][] = [
+  // Nothing on a map says which floor.
+  [
+    /\b(int(erior)?|de?pto|departamento|piso|local|of(icina)?|despacho)\b[\s.#]*(\d+[a-z]?|[a-z]\d*)\b/g,
+    ',',
+  ],
+  [/\bs\/n\b|\bsin numero\b/g, ','],
+  [/(\bc\.? ?p\.? ?|(?<![\w#]))(\d{5})\b/g, ', cp $2,'],
+  [/\b(no|num|numero|n|ext)\b[\s.°]*(?=#?\d)/g, ' '],
+  [
+    /\b(casi )?(esq(uina)?|cruce)\b\.?( (con|de)\b)?|&|\/|(?<=\w) (and|x) /g,
+    ' esquina ',
+  ],
+  [/,\s*(?=#?\s*\d+\W?\w?\s*(,|$)|esquina|entre)/g, ' '],
+  [
+    /\b(cdmx|(mexico,? )?d\.? ?f|distrito federal|mexico city)\b/g,
+    'ciudad de mexico',
+  ],
+  [/\bgdl\b/g, 'guadalajara'],
+  [/\bmty\b/g, 'monterrey'],
+];
+
+const AREA_WORDS = new Set([
+  'colonia',
+  'fraccionamiento',
+  'alcaldia',
+  'delegacion',
+]);
+
+// "Avenida Colonia del Valle" and "Puebla y Guadalajara" go on past these.
+const canEndPart = ({ meant }: Word) =>
+  !FILLERS.has(meant) && !STREET_TYPES.has(meant) && !CONNECTORS.has(meant);
+
+export function splitAddress(text: string, cityNames: string[]): SplitAddress {
+  const cities = cityNames.map((name) => ({ name, words: wordsOf(name) }));
+  const tidy = REWRITES.reduce(
+    (rest, [from, to]) => rest.replace(from, to),
+    plainText(text)
+  );
+  const address: SplitAddress = { parts: [] };
+
+  for (const words of tidy.split(/[,;\n]/).map(readWords)) {
+    let part: Word[] = [];
+    for (const [index, word] of words.entries()) {
+      const before = words[index - 1];
+      const canStartPart = before
+        ? canEndPart(before)
+        : address.parts.length > 0;
+      const rest = words
+        .slice(index)
+        .map(({ meant }) => meant)
+        .join();
+      const city =
+        canStartPart && cities.find((each) => each.words.join() === rest);
+      if (city) {
+        address.city = city.name;
+        break;
+      }
+      if (!before || (canStartPart && AREA_WORDS.has(word.meant)))
+        address.parts.push((part = []));
+      part.push(word);
+    }
+  }
+  return address;
+}
