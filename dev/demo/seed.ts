@@ -7,6 +7,7 @@ import { setEmployer } from '@ohtli/api/services/payments/companies';
 import { phoneField } from '@ohtli/contract';
 import { DEMO_CITIES } from './cities';
 import { TEST_LOGINS } from './logins';
+import { seedOperator } from './operator';
 
 /** A demo city is active when the map has its streets. */
 export async function fitDemoCitiesToMap(db: Db, transaction: Tx) {
@@ -51,5 +52,6 @@ export async function seedDemo(ctx: Context): Promise<void> {
       await setEmployer(ctx, user.id, employer, transaction);
     }
   });
+  await seedOperator(db);
   await ctx.cities.load();
 }

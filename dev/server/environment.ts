@@ -20,6 +20,7 @@ const DEFAULTS = {
   // The app also runs in a browser, and in Expo Go.
   APP_SCHEMES: 'ohtli,http,exp',
   WEB_DIR: join(PROJECT_ROOT, 'apps/web/dist'),
+  CONSOLE_DIR: join(PROJECT_ROOT, 'apps/admin/dist'),
   LOG_LEVEL: 'warn',
 };
 

@@ -1,6 +1,7 @@
 // Starts a dev server for a person at a terminal.
 import type { Environment } from '@ohtli/api/config/settings';
 import { TEST_LOGINS } from '../demo/logins';
+import { TEST_OPERATOR } from '../demo/operator';
 import { SmsInbox } from '../stand-ins/server/sms-inbox';
 import { startDevServer } from './dev-server';
 import { prepareDatabase } from './prepare';
@@ -24,6 +25,7 @@ export function printWelcome(addresses: Record<string, string>): void {
       ...Object.entries(addresses).map(([name, url]) => line(name, url)),
       '\nTest logins. Any other phone works too, and codes are printed here.\n',
       ...TEST_LOGINS.map(({ phone, note }) => line(phone, note)),
+      line('Console', `${TEST_OPERATOR.email}  ${TEST_OPERATOR.password}`),
       '',
     ].join('\n')
   );

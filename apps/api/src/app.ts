@@ -6,6 +6,7 @@ import { SERVER_TIME_HEADER } from '@ohtli/contract';
 import cors from 'cors';
 import express, { type RequestHandler } from 'express';
 import helmet from 'helmet';
+import type { WebSocketServer } from 'ws';
 import { Refusal } from './errors/refusal';
 import { reasonOf, SetupError } from './errors/setup-error';
 import { startJobs } from './jobs';
@@ -13,8 +14,10 @@ import { sendRefusal } from './middleware/refusals';
 import { requestLog } from './middleware/request-log';
 import { serveSockets } from './realtime/socket-server';
 import { apiRoutes } from './routes/api.routes';
+import { consoleRoutes } from './routes/console.routes';
 import { exchangeRoutes } from './routes/exchange.routes';
 import { healthRoutes } from './routes/health.routes';
+import { metricsRoutes } from './routes/metrics.routes';
 import { pageRoutes } from './routes/pages.routes';
 import { paymentRoutes } from './routes/payments.routes';
 import { tileRoutes } from './routes/tiles.routes';
@@ -31,7 +34,11 @@ export interface OhtliServer {
   close(): Promise<void>;
 }
 
-function buildApp(ctx: Context, front?: RequestHandler) {
+function buildApp(
+  ctx: Context,
+  sockets: WebSocketServer,
+  front?: RequestHandler
+) {
   const app = express();
   app
     .set('trust proxy', ctx.settings.PROXY_HOPS)
@@ -41,12 +48,14 @@ function buildApp(ctx: Context, front?: RequestHandler) {
   app.use(cors({ exposedHeaders: [SERVER_TIME_HEADER], maxAge: 7200 }));
   if (front) app.use(front);
   app.use(requestLog(ctx.log), helmet());
+  app.use(metricsRoutes(ctx, sockets));
   app.use(apiRoutes(ctx));
   app.use(exchangeRoutes(ctx));
   app.use(healthRoutes(ctx));
   app.use(tileRoutes(ctx));
   app.use(pageRoutes(ctx));
   app.use(paymentRoutes(ctx));
+  app.use(consoleRoutes(ctx));
   app.use((_request, _response, next) => next(new Refusal('not_found')));
   app.use(sendRefusal(ctx.log));
   return app;
@@ -62,7 +71,7 @@ export async function createOhtli(parts: ServerParts): Promise<OhtliServer> {
     runDue: startJobs(ctx),
     async listen(front) {
       const { HOST, PORT } = ctx.settings;
-      http.on('request', buildApp(ctx, front)).listen(PORT, HOST);
+      http.on('request', buildApp(ctx, sockets, front)).listen(PORT, HOST);
       await once(http, 'listening').catch((error: unknown) => {
         throw new SetupError(
           `Cannot listen (${reasonOf(error)}). Set PORT to a free port.`

@@ -7,7 +7,7 @@ export const API_ROOT = '/api/v1';
 export const SERVER_TIME_HEADER = 'x-server-time';
 
 /** Who may call. The server has one guard for each. */
-export type Access = 'anyone' | 'passenger' | 'driver' | 'partner';
+export type Access = 'anyone' | 'passenger' | 'driver' | 'partner' | 'operator';
 
 export interface Endpoint {
   summary: string;
@@ -21,6 +21,11 @@ export interface Endpoint {
   reply: z.ZodType;
   /** The reply has `next` beside `data`. */
   paged?: true;
+  /**
+   * The body is the bytes of the input's `file`, up to `LIMITS.uploadBytes`,
+   * and the other fields travel in the query.
+   */
+  upload?: true;
 }
 
 export type EndpointTable = Record<string, Endpoint>;
@@ -39,12 +44,16 @@ export interface RefusalBody {
   [detail: string]: unknown;
 }
 
-export const hasBody = ({ method }: Pick<Endpoint, 'method'>): boolean =>
-  method !== 'get' && method !== 'delete';
+/** Its fields travel in a JSON body. */
+export const hasBody = ({
+  method,
+  upload,
+}: Pick<Endpoint, 'method' | 'upload'>): boolean =>
+  method !== 'get' && method !== 'delete' && !upload;
 
 /** Shaped as an axios request. */
 export function requestFor(
-  endpoint: Pick<Endpoint, 'method' | 'path'>,
+  endpoint: Pick<Endpoint, 'method' | 'path' | 'upload'>,
   input: object = {}
 ) {
   const fields = new Map<string, unknown>(Object.entries(input));
@@ -53,10 +62,11 @@ export function requestFor(
     fields.delete(name);
     return encodeURIComponent(value);
   });
-  const rest = Object.fromEntries(fields);
+  const { file, ...rest } = Object.fromEntries(fields);
   return {
     method: endpoint.method,
     url: API_ROOT + path,
     ...(hasBody(endpoint) ? { data: rest } : { params: rest }),
+    ...(endpoint.upload && { data: file }),
   };
 }

@@ -38,8 +38,10 @@ export const serverSettings = storageSettings.extend({
     .string()
     .default('ohtli')
     .transform((list) => list.split(/\s*,\s*/)),
-  /** Where the public pages were built. */
+  METRICS_KEY: secret.optional(),
+  /** Where the public pages and the console were built. */
   WEB_DIR: z.string().default('apps/web/dist'),
+  CONSOLE_DIR: z.string().default('apps/admin/dist'),
   REQUESTS_PER_MINUTE: z.coerce.number().int().positive().default(300),
   PROXY_HOPS: z.coerce.number().int().min(0).default(0),
   LOG_LEVEL: z.enum(['info', 'warn', 'error', 'silent']).default('info'),

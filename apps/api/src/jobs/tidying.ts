@@ -10,6 +10,8 @@ const DELETIONS = [
   'delete from sign_in_codes where expires_at < $1',
   'delete from payment_setups where expires_at < $1',
   'delete from quotas where resets_at < $1',
+  'delete from operator_sessions where expires_at < $1',
+  'delete from boundary_uploads where uploaded_at < $1',
 ];
 
 export async function tidyUp(ctx: Context): Promise<void> {

@@ -6,10 +6,12 @@ import {
   LIMITS,
   SERVER_TIME_HEADER,
   type Endpoint,
-  type EndpointName,
   type Lang,
+  type ServedName,
 } from '@ohtli/contract';
-import { json, Router, type RequestHandler } from 'express';
+import { consoleEndpoints } from '@ohtli/contract/console';
+import { json, raw, Router, type RequestHandler } from 'express';
+import { ipKeyGenerator } from 'express-rate-limit';
 import { handlers } from '../controllers';
 import { checked } from '../errors/refusal';
 import { admit } from '../middleware/guards';
@@ -19,7 +21,7 @@ import type { Context } from '../services/context';
 
 type AnyHandler = (
   ctx: Context,
-  asked: { caller: unknown; input: unknown; language: Lang }
+  asked: { caller: unknown; input: unknown; language: Lang; address: string }
 ) => unknown;
 
 const guard =
@@ -35,12 +37,16 @@ const answer =
   (ctx: Context, endpoint: Endpoint, handle: AnyHandler): RequestHandler =>
   async (request, response) => {
     const sent = (hasBody(endpoint) ? request.body : request.query) as object;
+    const upload = endpoint.upload && { file: request.body ?? Buffer.of() };
     const data = await handle(ctx, {
       caller: response.locals.caller,
-      input: checked(endpoint.input, { ...sent, ...request.params }),
+      input: checked(endpoint.input, { ...sent, ...upload, ...request.params }),
       // Few handlers ask, and negotiating is not free.
       get language() {
         return languageOf(request);
+      },
+      get address() {
+        return ipKeyGenerator(request.ip ?? '');
       },
     });
     response.json(endpoint.paged ? data : { data: data ?? null });
@@ -50,14 +56,17 @@ export function apiRoutes(ctx: Context): Router {
   const routes = Router();
   const limit = throttle(ctx.settings.REQUESTS_PER_MINUTE);
   const readJson = json({ limit: LIMITS.bodyBytes });
+  const readFile = raw({ limit: LIMITS.uploadBytes, type: () => true });
+  const served = { ...endpoints, ...consoleEndpoints };
 
-  for (const [name, endpoint] of Object.entries<Endpoint>(endpoints)) {
+  for (const [name, endpoint] of Object.entries<Endpoint>(served)) {
     routes[endpoint.method](
       API_ROOT + endpoint.path,
       guard(ctx, endpoint),
       limit,
       hasBody(endpoint) ? readJson : [],
-      answer(ctx, endpoint, handlers[name as EndpointName] as AnyHandler)
+      endpoint.upload ? readFile : [],
+      answer(ctx, endpoint, handlers[name as ServedName] as AnyHandler)
     );
   }
   return routes;

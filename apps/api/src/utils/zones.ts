@@ -18,3 +18,7 @@ export function utcOffsetMin(timeZone: string, at: Date): number {
 
 export const localHour = (timeZone: string, at: Date): number =>
   new Date(at.getTime() + utcOffsetMin(timeZone, at) * 60_000).getUTCHours();
+
+/** As `2027-01-31`. */
+export const localDay = (timeZone: string, at: Date): string =>
+  at.toLocaleDateString('sv', { timeZone });

@@ -5,6 +5,7 @@ import { map } from './030-map';
 import { trips } from './040-trips';
 import { payments } from './050-payments';
 import { safety } from './060-safety';
+import { operatorConsole } from './080-console';
 
 export const MIGRATIONS: Record<string, string> = {
   '010-accounts': accounts,
@@ -13,4 +14,5 @@ export const MIGRATIONS: Record<string, string> = {
   '040-trips': trips,
   '050-payments': payments,
   '060-safety': safety,
+  '080-console': operatorConsole,
 };

@@ -2,6 +2,7 @@
 import type { Sequelize } from 'sequelize';
 import { defineAccountModels } from './accounts';
 import { defineCityModels } from './cities';
+import { defineConsoleModels } from './console';
 import { defineDriverModels } from './drivers';
 import { defineMoneyModels } from './money';
 import { definePaymentModels } from './payments';
@@ -11,6 +12,7 @@ import { defineTripModels } from './trips';
 export const defineModels = (sequelize: Sequelize) => ({
   ...defineAccountModels(sequelize),
   ...defineCityModels(sequelize),
+  ...defineConsoleModels(sequelize),
   ...defineDriverModels(sequelize),
   ...defineMoneyModels(sequelize),
   ...definePaymentModels(sequelize),

@@ -1,0 +1,54 @@
+// A filtered list, read a page at a time from where the last page stopped.
+import type { Paged } from '@ohtli/contract';
+import type { Db } from '../../connection';
+
+const PAGE_SIZE = 25;
+
+export interface Listing {
+  /** `select … from …`, with no `where`. */
+  select: string;
+  /** The table and alias that a cursor is an id of: `trips t`. */
+  table: string;
+  /** Columns of that table, unique together. */
+  order: string[];
+  direction: 'asc' | 'desc';
+}
+
+/** SQL, alone or with the value of its `?`. With no value, it is left out. */
+export type Filter = string | [sql: string, value: unknown];
+
+export async function readPage<Row extends { id: string }>(
+  db: Db,
+  { select, table, order, direction }: Listing,
+  filters: Filter[],
+  { cursor, size = PAGE_SIZE }: { cursor?: string; size?: number } = {}
+): Promise<Paged<Row[]>> {
+  const key = order.join();
+  const beyond = direction === 'asc' ? '>' : '<';
+  const pastCursor: Filter = [
+    `(${key}) ${beyond} (select ${key} from ${table} where id = ?)`,
+    cursor,
+  ];
+
+  const values: unknown[] = [];
+  const conditions = [...filters, pastCursor].map((filter) => {
+    if (typeof filter === 'string') return filter;
+    const [sql, value = null] = filter;
+    return value === null
+      ? 'true'
+      : sql.split('?').join(`$${values.push(value)}`);
+  });
+
+  // Not prepared: the best plan depends on how rare the values are.
+  const { rows } = await db.withClient((client) =>
+    client.query<Row>(
+      `${select} where (${conditions.join(') and (')})
+       order by ${order.map((column) => `${column} ${direction}`).join()}
+       limit ${size + 1}`,
+      values
+    )
+  );
+  const data = rows.slice(0, size);
+  const last = rows.length > size ? data.at(-1) : undefined;
+  return { data, next: last?.id ?? null };
+}

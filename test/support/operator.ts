@@ -1,0 +1,54 @@
+// An operator, played through the console's API.
+import assert from 'node:assert/strict';
+import { clientFor } from '@ohtli/contract';
+import { consoleEndpoints } from '@ohtli/contract/console';
+import axios from 'axios';
+import { TEST_OPERATOR } from '../../dev/demo/operator';
+
+/** Also checks that every reply is what the contract says, and no more. */
+export function consoleClient(
+  server: { url: string },
+  token?: string,
+  headers = {}
+) {
+  const http = axios.create({
+    baseURL: server.url,
+    proxy: false,
+    validateStatus: null,
+    headers: {
+      'Accept-Language': 'en',
+      Authorization: `Bearer ${token}`,
+      ...headers,
+    },
+  });
+  const call = clientFor(consoleEndpoints, (request) => http.request(request));
+  return (async (name, input) => {
+    const reply = await call(name, input);
+    const data = consoleEndpoints[name].paged ? reply.data : reply;
+    assert.deepEqual(consoleEndpoints[name].reply.parse(data), data);
+    return reply;
+  }) as typeof call;
+}
+
+export async function signedInOperator(
+  server: { url: string },
+  login = TEST_OPERATOR
+) {
+  const { token } = await consoleClient(server)('signInOperator', login);
+  return consoleClient(server, token);
+}
+
+export const squareAround = ({ lat, lng }, half = 0.1) => ({
+  type: 'Polygon',
+  coordinates: [
+    [
+      [-1, -1],
+      [1, -1],
+      [1, 1],
+      [-1, 1],
+      [-1, -1],
+    ].map(([east, north]) => [lng + east * half, lat + north * half]),
+  ],
+});
+
+export const jsonFile = (value: unknown) => Buffer.from(JSON.stringify(value));
