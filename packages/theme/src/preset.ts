@@ -7,11 +7,12 @@ import { PALETTES, SOFT_SHADOW, type Colours } from './palette';
 const channels = (hex: string) =>
   [1, 3, 5].map((at) => parseInt(hex.slice(at, at + 2), 16)).join(' ');
 
-const variables = (colours: Colours) => ({
-  ':root': Object.fromEntries(
+export const colourVariables = (colours: Colours) =>
+  Object.fromEntries(
     Object.entries(colours).map(([name, hex]) => [`--${name}`, channels(hex)])
-  ),
-});
+  );
+
+const variables = (colours: Colours) => ({ ':root': colourVariables(colours) });
 
 export default {
   theme: {

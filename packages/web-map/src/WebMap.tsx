@@ -13,12 +13,19 @@ import {
   type CSSProperties,
 } from 'react';
 import { CarLayer, prefersStillness } from './cars';
+import { outlineLayer, pickupsLayer, trailLayer } from './overlays';
 import { streetLayer } from './streets';
 
 export interface WebMapProps extends MapScene {
   /** Where the tiles come from. Empty for the page's own origin. */
   serverUrl: string;
   scheme: Scheme;
+  /** The rings of a city's boundary. */
+  outline?: LatLng[][];
+  /** Where a car really went. */
+  trail?: LatLng[];
+  /** Where passengers wait. */
+  pickups?: LatLng[];
 }
 
 const MARGIN = 36;
@@ -64,6 +71,9 @@ export function WebMap({
   scheme,
   route,
   cars,
+  outline,
+  trail,
+  pickups,
   ...scene
 }: WebMapProps) {
   const element = useRef<HTMLDivElement>(null);
@@ -140,6 +150,18 @@ export function WebMap({
   useLayer(
     map,
     useMemo(() => route && routeLayer(route), [route])
+  );
+  useLayer(
+    map,
+    useMemo(() => outline && outlineLayer(outline), [outline])
+  );
+  useLayer(
+    map,
+    useMemo(() => trail && trailLayer(trail), [trail])
+  );
+  useLayer(
+    map,
+    useMemo(() => pickups && pickupsLayer(pickups), [pickups])
   );
   useMark(map, 'map-me', scene.me);
   useMark(map, 'map-pickup', scene.pickup);

@@ -54,3 +54,21 @@
   stroke: rgb(var(--action));
   stroke-width: 4.5;
 }
+
+.map-trail {
+  stroke: rgb(var(--info));
+  stroke-width: 3;
+}
+
+.map-outline {
+  fill: rgb(var(--brand));
+  fill-opacity: 0.12;
+  stroke: rgb(var(--action));
+  stroke-width: 2;
+}
+
+.map-waiting {
+  fill: rgb(var(--brand));
+  fill-opacity: 1;
+  stroke: white;
+}
