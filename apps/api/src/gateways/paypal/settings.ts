@@ -16,7 +16,8 @@ export const payPalSettings = account.extend({
 });
 export type PayPalSettings = z.infer<typeof payPalSettings>;
 
+export const namesPayPal = (environment: Environment): boolean =>
+  Object.keys(account.shape).some((name) => environment[name]);
+
 export const readPayPalSettings = (environment: Environment) =>
-  Object.keys(account.shape).some((name) => environment[name])
-    ? readSettings(payPalSettings, environment)
-    : null;
+  namesPayPal(environment) ? readSettings(payPalSettings, environment) : null;
