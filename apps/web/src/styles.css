@@ -9,6 +9,8 @@
 
   body {
     @apply break-words bg-page text-body text-ink antialiased;
+    font-family:
+      -apple-system, BlinkMacSystemFont, 'Segoe UI', Roboto, sans-serif;
   }
 
   :focus-visible {
