@@ -105,3 +105,16 @@
   color: rgb(var(--action));
   text-decoration: underline;
 }
+
+.when-picker {
+  padding: 14px 16px;
+  border: 1.5px solid rgb(var(--line));
+  border-radius: 12px;
+  background: rgb(var(--card));
+  color: rgb(var(--ink));
+  color-scheme: light dark;
+  font:
+    600 16px Roboto,
+    system-ui,
+    sans-serif;
+}

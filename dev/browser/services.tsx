@@ -6,6 +6,7 @@ import { useScheme } from '@ohtli/passenger/themes/useColours';
 import type { MapScene } from '@ohtli/theme';
 import { WebMap } from '@ohtli/web-map';
 import { consoleCrashes } from '../stand-ins/app/console-crashes';
+import { BrowserWhenPicker } from './BrowserWhenPicker';
 import { chooseLocation, whereabouts } from './location-choice';
 import { SERVER_URL } from './server-url';
 import { showSystemSheet } from './system-sheet';
@@ -18,6 +19,7 @@ export const browserServices: AppServices = {
   backend: httpBackend(SERVER_URL),
   ...whereabouts(socketFeed(SERVER_URL)),
   MapView: BrowserMap,
+  WhenPicker: BrowserWhenPicker,
   secrets: {
     get: async (key) => localStorage.getItem(key),
     set: async (key, value) => localStorage.setItem(key, value),

@@ -1,5 +1,5 @@
 // Opens today's fares for the same ride as an earlier trip.
-import type { TripSummary } from '@ohtli/contract';
+import { parcelDetails, type TripSummary } from '@ohtli/contract';
 import { useRideDraft } from '../store/ride';
 import { useScreens } from './useScreens';
 
@@ -12,6 +12,7 @@ export function useRideAgain(trip: TripSummary): () => void {
       pickup,
       dropoff,
       vehicleCode: vehicleType.code,
+      parcel: parcelDetails.safeParse(trip).data,
     });
   };
 }

@@ -10,12 +10,15 @@ import { raised } from '../themes/shadow';
 import { ActionBar } from './ActionBar';
 import { useBottomGap } from './useBottomGap';
 
-const CONTROLS_HEIGHT = 60;
+/** With the map's own margin, this clears the controls. */
+const CONTROLS_INSET = 28;
 const HANDLE_HEIGHT = 20;
 /** Pulled down, the sheet still shows its heading. */
 const LOWERED_HEIGHT = 80;
 const SNAP_POINTS = [LOWERED_HEIGHT];
-const LEAST_MAP_HEIGHT = 110;
+const LEAST_MAP_HEIGHT = 150;
+/** When a keyboard leaves little room, the sheet has it before the map. */
+const LEAST_SHEET_HEIGHT = 300;
 
 export const MapInsets = createContext({ top: 0, bottom: 0 });
 
@@ -61,10 +64,10 @@ export function MapPage({ map, controls, actions, children }: Props) {
   const [contentHeight, setContentHeight] = useState(0);
   const [lowered, setLowered] = useState(false);
 
-  const top = safeTop + CONTROLS_HEIGHT;
+  const top = safeTop + CONTROLS_INSET;
   const tallest = Math.max(
     pageHeight - top - LEAST_MAP_HEIGHT,
-    pageHeight * 0.6
+    Math.min(pageHeight - safeTop, LEAST_SHEET_HEIGHT)
   );
   const bottom = lowered
     ? LOWERED_HEIGHT

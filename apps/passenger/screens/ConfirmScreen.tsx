@@ -52,7 +52,7 @@ export function ConfirmScreen({ route }: ScreenProps<'Confirm'>) {
         </>
       }
     >
-      <RideSummary quote={quote} method={method} />
+      <RideSummary quote={quote} method={method} parcel={parcel} />
       <SafetyNotice city={city} />
       {!isParcel(quote) && (
         <MusicChoice

@@ -9,7 +9,9 @@ import { OfflineNotice } from '../components/OfflineNotice';
 import { Skeleton } from '../components/Skeleton';
 import { useRideOptions } from '../hooks/useRideOptions';
 import { MapPage } from '../layout/MapPage';
+import { WhenSwitch } from '../sections/booking/WhenSwitch';
 import { OptionsHeading } from '../sections/options/OptionsHeading';
+import { ParcelFields } from '../sections/options/ParcelFields';
 import { PayMethodSwitch } from '../sections/options/PayMethodSwitch';
 import { QuotedRouteMap } from '../sections/options/QuotedRouteMap';
 import { VehicleChoices } from '../sections/options/VehicleChoices';
@@ -19,8 +21,17 @@ export function RideOptionsScreen({
   route: { params: ride },
 }: ScreenProps<'RideOptions'>) {
   const { t } = useTranslation();
-  const { fares, quote, choose, ready, proceed } = useRideOptions(ride);
-  const { route, city } = fares.data ?? {};
+  const {
+    fares,
+    city,
+    quote,
+    choose,
+    ready,
+    proceed,
+    sendsParcel,
+    parcelForm,
+  } = useRideOptions(ride);
+  const route = fares.data?.route;
 
   return (
     <MapPage
@@ -30,6 +41,7 @@ export function RideOptionsScreen({
         <>
           <View className="flex-row justify-between gap-2">
             <PayMethodSwitch city={city} />
+            <WhenSwitch city={city} />
           </View>
           <ActionButton
             label={
@@ -50,6 +62,7 @@ export function RideOptionsScreen({
           <VehicleChoices quotes={quotes} chosen={quote} onChoose={choose} />
         )}
       </Loaded>
+      {sendsParcel && <ParcelFields form={parcelForm} />}
     </MapPage>
   );
 }

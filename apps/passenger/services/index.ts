@@ -5,11 +5,13 @@ import type { Backend } from './backend';
 import type { CrashReporter, SecretStorage, SystemApps } from './device';
 import type { LiveFeed } from './live-feed';
 import type { Locator } from './locator';
+import type { WhenPickerProps } from './when-picker';
 
 export interface AppServices {
   backend: Backend;
   feed: LiveFeed;
   MapView: ComponentType<MapScene>;
+  WhenPicker: ComponentType<WhenPickerProps>;
   locator: Locator;
   secrets: SecretStorage;
   system: SystemApps;

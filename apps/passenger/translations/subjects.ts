@@ -1,5 +1,6 @@
 // Every subject's texts. Each file has `es`, and an `en` of the same type, so a
 // missing translation fails the type check.
+export * as booking from './booking';
 export * as common from './common';
 export * as home from './home';
 export * as profile from './profile';

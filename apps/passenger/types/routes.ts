@@ -17,7 +17,12 @@ export type Routes = {
   Search: { stop: Stop };
   /** With `place`, she confirms where it is and its name is kept. */
   PickOnMap: { stop: Stop; place?: Place };
-  RideOptions: { pickup: Point; dropoff: Point; vehicleCode?: string };
+  RideOptions: {
+    pickup: Point;
+    dropoff: Point;
+    vehicleCode?: string;
+    parcel?: Parcel;
+  };
   Confirm: { quote: Quote; city: ServiceCity; parcel?: Parcel };
   Trip: { tripId: string };
   TripComplete: { tripId: string };

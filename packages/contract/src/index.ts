@@ -10,6 +10,7 @@ export * from './endpoints/safety';
 export * from './endpoints/sharing';
 export * from './endpoints/trips';
 export * from './field-messages';
+export * from './rules/city-clock';
 export * from './rules/fare';
 export * from './rules/geo';
 export * from './rules/languages';

@@ -2,6 +2,7 @@
 import {
   distanceText,
   durationText,
+  type Parcel,
   type PayMethod,
   type Quote,
 } from '@ohtli/contract';
@@ -9,18 +10,19 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Panel } from '../../components/Panel';
 import { PricePanel } from '../../components/PricePanel';
+import { BookedTime, ParcelRecipient } from '../../components/RideParticulars';
 import { RouteStops } from '../../components/RouteStops';
 import { Txt } from '../../components/Txt';
 import { VehicleArt } from '../../components/VehicleArt';
 import { methodName, vehicleName } from '../../utils/labels';
 
-export function RideSummary({
-  quote,
-  method,
-}: {
+interface Props {
   quote: Quote;
   method?: PayMethod;
-}) {
+  parcel?: Parcel;
+}
+
+export function RideSummary({ quote, method, parcel }: Props) {
   const { t } = useTranslation();
   const terms = [method && methodName(method), t('ride.taxIncluded')];
   return (
@@ -34,7 +36,9 @@ export function RideSummary({
           </Txt>
         </View>
       </View>
+      <BookedTime ride={quote} />
       <RouteStops ride={quote} />
+      <ParcelRecipient parcel={parcel} />
       <PricePanel
         title={t('ride.fixedFare')}
         detail={terms.filter(Boolean).join(' · ')}

@@ -9,13 +9,14 @@ import { usePickup } from '../../hooks/usePickup';
 import { useScreens } from '../../hooks/useScreens';
 import { useIsOffline } from '../../store/connection';
 import { useWhereabouts } from '../../store/whereabouts';
+import { WhenSwitch } from '../booking/WhenSwitch';
 import { RecentPlaces } from '../search/RecentPlaces';
 import { NoLocation, NotServedHere } from './PickupObstacles';
 
 export function RideStarter() {
   const { t } = useTranslation();
   const screens = useScreens();
-  const { spot, outside } = usePickup();
+  const { spot, city, outside } = usePickup();
   const status = useWhereabouts(({ status }) => status);
   const offline = useIsOffline();
   const start = () => screens.navigate('Search', { stop: 'dropoff' });
@@ -41,6 +42,7 @@ export function RideStarter() {
           <Glyph name="search" colour="action" />
           <Txt kind="lead">{t('home.whereTo')}</Txt>
         </Tap>
+        <WhenSwitch city={city} />
       </View>
       <RecentPlaces stop="dropoff" most={3} />
     </View>

@@ -2,6 +2,7 @@
 import { addSeconds, durationText, pesos, type Quote } from '@ohtli/contract';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { ActionButton } from '../../components/ActionButton';
 import { Glyph } from '../../components/Glyph';
 import { Pill } from '../../components/Pill';
 import { Signpost } from '../../components/Signpost';
@@ -10,7 +11,7 @@ import { Txt } from '../../components/Txt';
 import { VehicleArt } from '../../components/VehicleArt';
 import { useServerNow } from '../../hooks/useServerNow';
 import { clockText } from '../../utils/city-time';
-import { vehicleName, wordingFor } from '../../utils/labels';
+import { isParcel, vehicleName, wordingFor } from '../../utils/labels';
 
 function useTiming(quote: Quote): string {
   const { t } = useTranslation();
@@ -92,16 +93,29 @@ export function VehicleChoices({ quotes, chosen, onChoose }: Props) {
       />
     );
   }
+
+  // A package's form needs the room that the other rows take.
+  const firstRide = quotes.find((quote) => !isParcel(quote));
+  const folded = chosen && isParcel(chosen);
   return (
-    <View role="radiogroup" aria-label={t('ride.choose')} className="gap-2">
-      {quotes.map((quote) => (
-        <VehicleRow
-          key={quote.vehicleTypeId}
-          quote={quote}
-          chosen={quote === chosen}
-          onPress={() => onChoose(quote)}
+    <View>
+      <View role="radiogroup" aria-label={t('ride.choose')} className="gap-2">
+        {(folded ? [chosen] : quotes).map((quote) => (
+          <VehicleRow
+            key={quote.vehicleTypeId}
+            quote={quote}
+            chosen={quote === chosen}
+            onPress={() => onChoose(quote)}
+          />
+        ))}
+      </View>
+      {folded && firstRide && (
+        <ActionButton
+          look="link"
+          label={t('ride.otherVehicles')}
+          onPress={() => onChoose(firstRide)}
         />
-      ))}
+      )}
     </View>
   );
 }

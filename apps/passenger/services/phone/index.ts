@@ -5,6 +5,7 @@ import type { AppServices } from '..';
 import { deviceLocator } from './device-locator';
 import { httpBackend } from './http-backend';
 import { NativeMap } from './NativeMap';
+import { NativeWhenPicker } from './NativeWhenPicker';
 import { socketFeed } from './socket-feed';
 
 export const phoneServices = (
@@ -13,6 +14,7 @@ export const phoneServices = (
   backend: httpBackend(serverUrl),
   feed: socketFeed(serverUrl),
   MapView: NativeMap,
+  WhenPicker: NativeWhenPicker,
   locator: deviceLocator,
   secrets: {
     get: SecureStore.getItemAsync,

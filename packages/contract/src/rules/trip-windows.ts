@@ -2,7 +2,6 @@
 import type { Tariff } from './fare';
 import { WAITS } from './limits';
 import { addSeconds, secondsBetween, type Moment } from './time';
-import type { TripStatus } from './trip-status';
 
 export function isBookable(scheduledFor: Moment, now: Moment): boolean {
   const aheadS = secondsBetween(now, scheduledFor);
@@ -23,7 +22,7 @@ export function cancelFeeAt(
 }
 
 export const isRatingOpen = (
-  trip: { status: TripStatus; completedAt: Moment | null },
+  trip: { completedAt: Moment | null },
   now: Moment
 ): boolean =>
   trip.completedAt !== null &&

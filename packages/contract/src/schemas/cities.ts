@@ -1,6 +1,6 @@
 // Where the service runs, and what it offers there.
 import { z } from 'zod';
-import { centavosField, idField } from './fields';
+import { centavosField, idField, instantField } from './fields';
 import { paymentKindField } from './payments';
 
 export const citySchema = z.object({
@@ -9,6 +9,8 @@ export const citySchema = z.object({
   timezone: z.string(),
   /** Minutes from UTC in the city now. */
   utcOffsetMin: z.int(),
+  /** When the clocks next change, if that is within the booking window. */
+  clockChange: z.object({ at: instantField, utcOffsetMin: z.int() }).nullable(),
   paymentKinds: z.array(paymentKindField),
   /** Replaces the app's own notice about masks and cleaning. */
   safetyNotice: z.object({ es: z.string(), en: z.string() }).nullable(),

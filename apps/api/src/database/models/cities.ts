@@ -1,5 +1,5 @@
 // Cities and their vehicle types.
-import type { ServiceCity, VehicleKind } from '@ohtli/contract';
+import type { CityClock, ServiceCity, VehicleKind } from '@ohtli/contract';
 import type { MultiPolygon, Polygon } from 'geojson';
 import { DataTypes, type Sequelize } from 'sequelize';
 import { idColumn, type Stored } from './table';
@@ -9,7 +9,7 @@ const { ARRAY, BOOLEAN, DOUBLE, INTEGER, JSONB, TEXT, UUID } = DataTypes;
 // Metered Mexico City taxis took 2.5 times the router's empty-street minutes.
 const FIRST_TRAFFIC_FACTOR = 2.5;
 
-export interface CityRow extends Omit<ServiceCity, 'utcOffsetMin'> {
+export interface CityRow extends Omit<ServiceCity, keyof CityClock> {
   boundary: Polygon | MultiPolygon;
   active: boolean;
   /** Real over empty-street time, for each local hour from 0 to 23. */

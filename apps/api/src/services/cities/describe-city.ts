@@ -1,10 +1,11 @@
 // A city as the app sees it.
 import type { LatLng, ServiceCity } from '@ohtli/contract';
 import type { CityRow } from '../../database/models/cities';
-import { utcOffsetMin } from '../../utils/zones';
+import type { Dated } from '../../utils/dated';
+import { clockOf } from '../../utils/zones';
 import type { Context } from '../context';
 
-export function describeCity(city: CityRow, now: Date): ServiceCity {
+export function describeCity(city: CityRow, now: Date): Dated<ServiceCity> {
   const { id, name, timezone, paymentKinds, safetyNotice } = city;
   return {
     id,
@@ -12,7 +13,7 @@ export function describeCity(city: CityRow, now: Date): ServiceCity {
     timezone,
     paymentKinds,
     safetyNotice,
-    utcOffsetMin: utcOffsetMin(timezone, now),
+    ...clockOf(timezone, now),
   };
 }
 

@@ -1,0 +1,38 @@
+// Who receives the package, and what the driver should know of it.
+import { useTranslation } from 'react-i18next';
+import { Field } from '../../components/Field';
+import { Txt } from '../../components/Txt';
+import type { useRideOptions } from '../../hooks/useRideOptions';
+
+export function ParcelFields({
+  form,
+}: {
+  form: ReturnType<typeof useRideOptions>['parcelForm'];
+}) {
+  const { t } = useTranslation();
+  const { control } = form;
+  return (
+    <>
+      <Field
+        control={control}
+        name="parcelRecipientName"
+        label={t('ride.recipientName')}
+        autoCapitalize="words"
+        enterKeyHint="next"
+        onSubmitEditing={() => form.setFocus('parcelRecipientPhone')}
+      />
+      <Field
+        control={control}
+        name="parcelRecipientPhone"
+        label={t('ride.recipientPhone')}
+        inputMode="tel"
+      />
+      <Field
+        control={control}
+        name="parcelNotes"
+        label={t('ride.parcelNotes')}
+      />
+      <Txt kind="secondary">{t('ride.recipientHint')}</Txt>
+    </>
+  );
+}
