@@ -2,10 +2,9 @@
 // and the processor's webhook.
 import { LIMITS } from '@ohtli/contract';
 import { Router, text } from 'express';
-import { crossOriginOpenerPolicy } from 'helmet';
 import { z } from 'zod';
 import { checked } from '../errors/refusal';
-import { builtPage, pagePolicy } from '../middleware/built-pages';
+import { cardPage } from '../middleware/card-page';
 import { throttle } from '../middleware/throttle';
 import type { Context } from '../services/context';
 import {
@@ -22,27 +21,12 @@ const wayBack = z.object({
   outcome: z.enum(['done', 'cancelled']),
 });
 
-function cardPagePolicy(origins: string[]) {
-  const sources = ["'self'", ...origins];
-  return pagePolicy({
-    defaultSrc: sources,
-    imgSrc: [...sources, 'data:'],
-    // The processor's script sizes its frames with style elements of its own.
-    styleSrc: [...sources, "'unsafe-inline'"],
-  });
-}
-
 export function paymentRoutes(ctx: Context): Router {
   const { processor, settings } = ctx;
   if (!processor) return Router();
 
   return Router()
-    .get(
-      CARD_PAGE_PATH,
-      cardPagePolicy(processor.cardForm.origins),
-      crossOriginOpenerPolicy({ policy: 'same-origin-allow-popups' }),
-      builtPage(settings.WEB_DIR, 'card.html')
-    )
+    .get(CARD_PAGE_PATH, cardPage(settings.WEB_DIR, processor.cardForm.origins))
     .get(RETURN_PATH, (request, response) => {
       const { to, outcome } = checked(wayBack, request.query);
       const link = appLink(ctx, to);
