@@ -1,8 +1,20 @@
 // Cards, approvals and the books, for tests about money.
 import assert from 'node:assert/strict';
+import { refundTrip } from '@ohtli/api/services/payments/adjustments';
 import { setEmployer } from '@ohtli/api/services/payments/companies';
+import { withLockedTrip } from '@ohtli/api/services/trips/locked-trip';
 import { eventually } from './assertions';
+import { newDriver } from './people';
 import type { TestServer } from './server';
+
+/** The headers of a webhook that the imitation never sent. */
+export const UNKNOWN_SIGNATURE = {
+  'paypal-auth-algo': 'SHA256withRSA',
+  'paypal-cert-url': 'https://paypal.example/cert',
+  'paypal-transmission-id': 'T1',
+  'paypal-transmission-sig': 'unknown',
+  'paypal-transmission-time': '2027-01-07T12:00:00Z',
+};
 
 export async function newCard(
   server: { url: string },
@@ -53,6 +65,24 @@ export async function answerAt(url: string, answer = 'approve') {
   }
   const reply = await fetch(url, { method: 'POST', body, redirect: 'manual' });
   return reply.headers.get('location');
+}
+
+/** A whole ride, with all that follows from it done. */
+export async function rideOn(server: TestServer, passenger, method) {
+  const driver = await newDriver(server);
+  const { id } = await passenger.request({}, { paymentMethodId: method.id });
+  await driver.driveTo('completed');
+  await driver.call('goOffline');
+  await server.advance(0);
+  return passenger.call('getTrip', { id });
+}
+
+export async function refund(server: TestServer, { id }, amount?: number) {
+  const refunded = await withLockedTrip(server.ctx, { id }, (trip, tx) =>
+    refundTrip(server.ctx, trip, { amount }, tx)
+  );
+  await server.advance(0);
+  return refunded;
 }
 
 /** A trip's timeline as `[kind, amount]`, once it has an entry of kind `last`. */
