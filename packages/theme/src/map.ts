@@ -35,7 +35,7 @@ export const MAP_PALETTES = {
     water: '#BFDDF7',
     label: '#5B6573',
     landmark: '#46628F',
-    station: '#A34A0B',
+    station: '#8F5A2E',
   },
   dark: {
     land: '#172033',
@@ -45,7 +45,7 @@ export const MAP_PALETTES = {
     water: '#16345A',
     label: '#A3AEC0',
     landmark: '#9DB8E6',
-    station: '#E8AE7A',
+    station: '#D6AE8A',
   },
 };
 

@@ -5,7 +5,7 @@ import type { Label, LabelSymbolizer } from 'protomaps-leaflet';
 
 type Pixel = Label['anchor'];
 
-export interface Lettering {
+interface Lettering {
   font: string;
   fill: string;
   stroke: string;
@@ -14,7 +14,7 @@ export interface Lettering {
 // All in pixels.
 const STRAIGHT_ENOUGH = 3;
 const BETWEEN_TRIES = 56;
-const BETWEEN_REPEATS = 380;
+const BETWEEN_REPEATS = 320;
 const ELBOW_ROOM = 13;
 
 /** As a street sign has it. `Calle 7` and `Calle de la Luz` keep their word. */

@@ -117,8 +117,8 @@ function labelRules(colours: MapColours): LabelRule[] {
   return [
     neighbourhoods(12, 13, 20),
     neighbourhoods(14, 15, 10),
-    places('station', 15),
     places('landmark', 15),
+    places('station', 16),
     roads('major', 13, '500 11px'),
     roads('medium', 15, '400 11px'),
     roads('minor', 16, '400 10.5px'),
@@ -127,7 +127,7 @@ function labelRules(colours: MapColours): LabelRule[] {
 
 export function streetLayer(serverUrl: string, scheme: Scheme): L.Layer {
   const colours = MAP_PALETTES[scheme];
-  return leafletLayer({
+  const painter = leafletLayer({
     url: `${serverUrl}/tiles/{z}/{x}/{y}.mvt`,
     maxDataZoom: DEEPEST_TILES,
     backgroundColor: colours.land,
@@ -135,5 +135,10 @@ export function streetLayer(serverUrl: string, scheme: Scheme): L.Layer {
       '© <a href="https://www.openstreetmap.org/copyright" target="_blank" rel="noreferrer">OpenStreetMap</a> contributors',
     paintRules: paintRules(colours),
     labelRules: labelRules(colours),
-  }) as unknown as L.Layer;
+  });
+  // Tiles asked for while offline would otherwise stay blank.
+  const repaint = () => painter.rerenderTiles();
+  return (painter as unknown as L.Layer)
+    .on('add', () => addEventListener('online', repaint))
+    .on('remove', () => removeEventListener('online', repaint));
 }
