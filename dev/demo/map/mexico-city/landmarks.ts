@@ -105,7 +105,6 @@ export const LANDMARKS: TaggedListing[] = [
   [{ amenity: 'theatre' }, 'Auditorio Nacional: 4247,1949'],
   [{ amenity: 'library' }, 'Biblioteca Vasconcelos: 4474,1508'],
   [{ amenity: 'cinema' }, 'Cineteca Nacional: 3606,1645'],
-  [{ amenity: 'arts_centre' }, 'Casa Lamm: 4189,1596'],
   [
     { amenity: 'university', short_name: 'UNAM' },
     'Ciudad Universitaria: 3325,1870',
