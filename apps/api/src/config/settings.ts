@@ -24,6 +24,13 @@ export const serverSettings = storageSettings.extend({
   /** The operator on call, who is told of every safety alert. */
   OPERATOR_PHONE: phoneField,
   OPERATOR_EMAIL: emailField,
+  /** Who answers for passengers' data, as the privacy notice names them. */
+  OPERATOR_NAME: z.string().trim(),
+  OPERATOR_ADDRESS: z.string().trim(),
+  PRIVACY_EMAIL: emailField,
+  /** The driver app's page in each store. */
+  DRIVER_APP_IOS_URL: z.httpUrl(),
+  DRIVER_APP_ANDROID_URL: z.httpUrl(),
   /** The number of the operator's phone exchange, and its password with us. */
   RELAY_PHONE: phoneField,
   EXCHANGE_KEY: secret,

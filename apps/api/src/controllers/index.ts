@@ -7,6 +7,7 @@ import type { Controller } from './handler';
 import { paymentsController } from './payments.controller';
 import { placesController } from './places.controller';
 import { safetyController, sharingController } from './safety.controller';
+import { supportController } from './support.controller';
 import { tripsController } from './trips.controller';
 
 export const handlers: Controller<Served> = {
@@ -18,5 +19,6 @@ export const handlers: Controller<Served> = {
   ...placesController,
   ...safetyController,
   ...sharingController,
+  ...supportController,
   ...tripsController,
 };

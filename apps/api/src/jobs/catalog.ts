@@ -7,6 +7,10 @@ import { forgetTokenJob } from '../services/payments/methods';
 import { receiptJob } from '../services/payments/receipts';
 import { renewHoldJob } from '../services/payments/renewal';
 import { SAFETY_DEADLINES, SAFETY_JOBS } from '../services/safety/duties';
+import {
+  mailNewTickets,
+  SUPPORT_JOBS,
+} from '../services/support/operator-mail';
 import { bookingNewsJob } from '../services/trips/booking-news';
 import type { Deadline } from '../services/trips/deadline';
 import {
@@ -23,6 +27,7 @@ export const DEADLINES: Deadline[] = [
   flagStalledRides,
   offerTrips,
   reviewHolds,
+  mailNewTickets,
   ...SAFETY_DEADLINES,
 ];
 
@@ -33,4 +38,5 @@ export const JOBS: Job<object>[] = [
   receiptJob,
   renewHoldJob,
   ...SAFETY_JOBS,
+  ...SUPPORT_JOBS,
 ];

@@ -9,6 +9,7 @@ import { paymentEndpoints } from './payments';
 import { placeEndpoints } from './places';
 import { safetyEndpoints } from './safety';
 import { sharingEndpoints } from './sharing';
+import { supportEndpoints } from './support';
 import { tripEndpoints } from './trips';
 
 export const endpoints = {
@@ -19,6 +20,7 @@ export const endpoints = {
   ...placeEndpoints,
   ...safetyEndpoints,
   ...sharingEndpoints,
+  ...supportEndpoints,
   ...tripEndpoints,
 };
 

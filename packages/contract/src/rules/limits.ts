@@ -9,6 +9,7 @@ export const LIMITS = {
   addressLength: 300,
   noteLength: 1000,
   supportMessageLength: 5000,
+  ticketReplies: 100,
   emergencyContacts: 5,
   bookings: 10,
   savedMethods: 10,

@@ -5,6 +5,7 @@ import { map } from './030-map';
 import { trips } from './040-trips';
 import { payments } from './050-payments';
 import { safety } from './060-safety';
+import { support } from './070-support';
 import { operatorConsole } from './080-console';
 
 export const MIGRATIONS: Record<string, string> = {
@@ -14,5 +15,6 @@ export const MIGRATIONS: Record<string, string> = {
   '040-trips': trips,
   '050-payments': payments,
   '060-safety': safety,
+  '070-support': support,
   '080-console': operatorConsole,
 };

@@ -7,6 +7,7 @@ import { defineDriverModels } from './drivers';
 import { defineMoneyModels } from './money';
 import { definePaymentModels } from './payments';
 import { defineSafetyModels } from './safety';
+import { defineSupportModels } from './support';
 import { defineTripModels } from './trips';
 
 export const defineModels = (sequelize: Sequelize) => ({
@@ -17,6 +18,7 @@ export const defineModels = (sequelize: Sequelize) => ({
   ...defineMoneyModels(sequelize),
   ...definePaymentModels(sequelize),
   ...defineSafetyModels(sequelize),
+  ...defineSupportModels(sequelize),
   ...defineTripModels(sequelize),
 });
 

@@ -5,6 +5,7 @@ import { consoleRefusals } from './console';
 import { generalRefusals } from './general';
 import { paymentRefusals } from './payments';
 import { safetyRefusals } from './safety';
+import { supportRefusals } from './support';
 import { tripRefusals } from './trips';
 import { uploadRefusals } from './uploads';
 
@@ -14,6 +15,7 @@ export const REFUSALS = {
   ...generalRefusals,
   ...paymentRefusals,
   ...safetyRefusals,
+  ...supportRefusals,
   ...tripRefusals,
   ...uploadRefusals,
 } satisfies Record<string, Bilingual & { status: number }>;

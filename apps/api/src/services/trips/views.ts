@@ -2,7 +2,6 @@
 import {
   hasEnded,
   isDriven,
-  LIMITS,
   LIVE_STATUSES,
   TRIP_STATUSES,
   type Parsed,
@@ -12,6 +11,7 @@ import {
 import { tripById, tripPage } from '../../database/queries/trips';
 import { found } from '../../errors/refusal';
 import type { Dated } from '../../utils/dated';
+import { onePage } from '../../utils/paging';
 import type { Context } from '../context';
 import { Leg } from '../dispatch/leg';
 
@@ -42,20 +42,13 @@ function statusesIn(
   return filter ? [filter] : TRIP_STATUSES;
 }
 
-export async function tripsOf(
+export function tripsOf(
   ctx: Context,
   userId: string,
   { status, cursor }: Parsed<'listTrips'>
 ) {
-  // One more than a page tells whether another page follows.
-  const size = LIMITS.pageSize + 1;
-  const trips = await tripPage(ctx.db, {
-    userId,
-    statuses: statusesIn(status),
-    cursor,
-    size,
-  });
-  const data = trips.slice(0, LIMITS.pageSize);
-  const last = trips.length === size ? data.at(-1) : undefined;
-  return { data, next: last?.id ?? null };
+  const statuses = statusesIn(status);
+  return onePage((size) =>
+    tripPage(ctx.db, { userId, statuses, cursor, size })
+  );
 }
