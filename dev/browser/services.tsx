@@ -1,6 +1,7 @@
 // The real backend and feed, and a browser's version of each phone service.
 import type { AppServices } from '@ohtli/passenger/services';
 import { httpBackend } from '@ohtli/passenger/services/phone/http-backend';
+import { inAppBrowser } from '@ohtli/passenger/services/phone/in-app-browser';
 import { socketFeed } from '@ohtli/passenger/services/phone/socket-feed';
 import { useScheme } from '@ohtli/passenger/themes/useColours';
 import type { MapScene } from '@ohtli/theme';
@@ -20,6 +21,7 @@ export const browserServices: AppServices = {
   ...whereabouts(socketFeed(SERVER_URL)),
   MapView: BrowserMap,
   WhenPicker: BrowserWhenPicker,
+  browser: inAppBrowser(location.origin),
   secrets: {
     get: async (key) => localStorage.getItem(key),
     set: async (key, value) => localStorage.setItem(key, value),

@@ -3,6 +3,7 @@ import type { InputOf, Quote } from '@ohtli/contract';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { queryCache } from '../api/cache';
+import { withApproval } from '../api/payments';
 import { requestTrip } from '../api/trips';
 import { clearRideDraft } from '../store/ride';
 import { isRefusal } from '../utils/failures';
@@ -15,7 +16,10 @@ export function useRideRequest(firstQuote: Quote) {
   const [quote, setQuote] = useState(firstQuote);
 
   const request = useMutation({
-    mutationFn: (order: Order) => requestTrip({ ...order, quoteId: quote.id }),
+    mutationFn: (order: Order) =>
+      withApproval((returnUrl) =>
+        requestTrip({ ...order, quoteId: quote.id, returnUrl })
+      ),
     onSuccess(trip) {
       screens.startOver('Trip', { tripId: trip.id });
       clearRideDraft();

@@ -1,5 +1,6 @@
 // The screens of a passenger who is signed in and has a profile.
 import { ConfirmScreen } from '../screens/ConfirmScreen';
+import { PaymentMethodsScreen } from '../screens/PaymentMethodsScreen';
 import { PickOnMapScreen } from '../screens/PickOnMapScreen';
 import { PlaceSearchScreen } from '../screens/PlaceSearchScreen';
 import { RideOptionsScreen } from '../screens/RideOptionsScreen';
@@ -16,6 +17,7 @@ export function SignedInScreens() {
       <Stack.Screen name="PickOnMap" component={PickOnMapScreen} />
       <Stack.Screen name="RideOptions" component={RideOptionsScreen} />
       <Stack.Screen name="Confirm" component={ConfirmScreen} />
+      <Stack.Screen name="PaymentMethods" component={PaymentMethodsScreen} />
       <Stack.Screen name="Trip" component={TripScreen} />
       <Stack.Screen name="TripComplete" component={TripCompleteScreen} />
     </Stack.Navigator>

@@ -4,18 +4,17 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { profileQuery } from '../api/account';
 import { ActionButton } from '../components/ActionButton';
-import { FailureNotice } from '../components/Notice';
 import { OfflineNotice } from '../components/OfflineNotice';
 import { usePayMethod } from '../hooks/usePayMethod';
 import { useRideRequest } from '../hooks/useRideRequest';
 import { Page } from '../layout/Page';
 import { NewFareDialog } from '../sections/confirm/NewFareDialog';
+import { RequestFailure } from '../sections/confirm/RequestFailure';
 import { RideSummary } from '../sections/confirm/RideSummary';
 import { SafetyNotice } from '../sections/confirm/SafetyNotice';
 import { MusicChoice } from '../sections/profile/MusicChoice';
 import { useIsOffline } from '../store/connection';
 import type { ScreenProps } from '../types/routes';
-import { failureText } from '../utils/failures';
 import { isParcel, wordingFor } from '../utils/labels';
 
 export function ConfirmScreen({ route }: ScreenProps<'Confirm'>) {
@@ -38,9 +37,13 @@ export function ConfirmScreen({ route }: ScreenProps<'Confirm'>) {
       actions={
         <>
           <OfflineNotice text={t('home.offline')} />
-          {!offline && (
-            <FailureNotice
-              text={request.failure && failureText(request.failure)}
+          {!offline && request.failure && (
+            <RequestFailure
+              failure={request.failure}
+              quote={quote}
+              city={city}
+              onRetry={send}
+              onClose={request.dismiss}
             />
           )}
           <ActionButton

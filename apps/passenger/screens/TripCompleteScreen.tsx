@@ -8,6 +8,7 @@ import { useRatingForm } from '../hooks/useRatingForm';
 import { useScreens } from '../hooks/useScreens';
 import { useTrip } from '../hooks/useTrip';
 import { Page } from '../layout/Page';
+import { TripDue } from '../sections/payments/TripMoney';
 import { CompletedSummary } from '../sections/trip/CompletedSummary';
 import { RatingFields } from '../sections/trip/RatingFields';
 import type { ScreenProps } from '../types/routes';
@@ -37,6 +38,7 @@ export function TripCompleteScreen({ route }: ScreenProps<'TripComplete'>) {
         {(trip) => (
           <>
             <CompletedSummary trip={trip} />
+            <TripDue trip={trip} />
             <RatingFields trip={trip} form={form} />
           </>
         )}

@@ -15,3 +15,10 @@ export interface SystemApps {
 export interface CrashReporter {
   report(error: Error): void;
 }
+
+export interface InAppBrowser {
+  /** A page that goes here closes the browser, and she is back in the app. */
+  returnUrl: string;
+  /** Resolves to the link that brought her back, or null if she closed it. */
+  visit(url: string): Promise<string | null>;
+}

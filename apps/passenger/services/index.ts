@@ -2,7 +2,12 @@
 import type { MapScene } from '@ohtli/theme';
 import type { ComponentType } from 'react';
 import type { Backend } from './backend';
-import type { CrashReporter, SecretStorage, SystemApps } from './device';
+import type {
+  CrashReporter,
+  InAppBrowser,
+  SecretStorage,
+  SystemApps,
+} from './device';
 import type { LiveFeed } from './live-feed';
 import type { Locator } from './locator';
 import type { WhenPickerProps } from './when-picker';
@@ -15,5 +20,6 @@ export interface AppServices {
   locator: Locator;
   secrets: SecretStorage;
   system: SystemApps;
+  browser: InAppBrowser;
   crashes: CrashReporter;
 }

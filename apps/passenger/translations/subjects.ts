@@ -3,6 +3,7 @@
 export * as booking from './booking';
 export * as common from './common';
 export * as home from './home';
+export * as payments from './payments';
 export * as profile from './profile';
 export * as ride from './ride';
 export * as search from './search';

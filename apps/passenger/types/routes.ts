@@ -26,6 +26,7 @@ export type Routes = {
   Confirm: { quote: Quote; city: ServiceCity; parcel?: Parcel };
   Trip: { tripId: string };
   TripComplete: { tripId: string };
+  PaymentMethods: undefined;
 };
 
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<

@@ -1,5 +1,6 @@
 // Names for things that the server labels in Spanish, or not at all.
 import {
+  nameOfMethod,
   PARCEL_CODE,
   type PayMethod,
   type TripSummary,
@@ -19,14 +20,8 @@ export const vehicleName = ({ code, label }: VehicleTag): string =>
   (i18next.language === 'en' && ENGLISH_VEHICLES[code]) || label;
 
 /** `Efectivo`, `Visa •••• 4242` */
-export function methodName({
-  kind,
-  label,
-  last4,
-}: Omit<PayMethod, 'id'>): string {
-  if (kind === 'cash' || kind === 'transfer') return t(`ride.${kind}`);
-  return last4 ? `${label} •••• ${last4}` : label;
-}
+export const methodName = (method: Omit<PayMethod, 'id'>): string =>
+  nameOfMethod(method, i18next.language === 'en' ? 'en' : 'es');
 
 export const isParcel = ({
   vehicleType,

@@ -3,7 +3,7 @@ import {
   addSeconds,
   exactPesos,
   IVA_PERCENT,
-  methodName,
+  nameOfMethod,
   pesos,
   receiptOf,
   type Due,
@@ -89,7 +89,7 @@ function sectionsOf({ trip, method, due }: Settled, language: Lang): Sections {
       ),
       [words.total]: exactPesos(total),
       [words.iva]: exactPesos(iva),
-      [words.method]: methodName(method, language),
+      [words.method]: nameOfMethod(method, language),
     },
     ...(due && {
       [words.due]: {

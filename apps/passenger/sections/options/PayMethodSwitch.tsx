@@ -1,27 +1,30 @@
 // How she will pay for this ride, and the way to change it.
 import type { ServiceCity } from '@ohtli/contract';
-import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { payMethodsQuery } from '../../api/payments';
-import { Capsule, CapsuleChoice } from '../../components/Capsule';
+import { Capsule } from '../../components/Capsule';
 import { DialogShell } from '../../components/DialogShell';
-import { usePayMethod } from '../../hooks/usePayMethod';
-import { useRideDraft } from '../../store/ride';
+import { payRideWith, usePayMethod } from '../../hooks/usePayMethod';
 import { methodName } from '../../utils/labels';
+import { MethodChoice } from '../payments/MethodChoice';
+import { METHOD_ICONS } from '../payments/MethodOption';
 
 export function PayMethodSwitch({ city }: { city?: ServiceCity }) {
   const { t } = useTranslation();
   const [open, setOpen] = useState(false);
   const method = usePayMethod(city);
-  const { data: methods = [] } = useQuery(payMethodsQuery);
   const title = t('ride.payMethod');
   const label = method ? methodName(method) : title;
+
+  function choose(id: string) {
+    payRideWith(id);
+    setOpen(false);
+  }
 
   return (
     <>
       <Capsule
-        icon="wallet-outline"
+        icon={method ? METHOD_ICONS[method.kind] : 'wallet-outline'}
         label={label}
         name={`${title}: ${label}`}
         onPress={() => setOpen(true)}
@@ -32,15 +35,10 @@ export function PayMethodSwitch({ city }: { city?: ServiceCity }) {
           actions={[]}
           dismiss={{ label: t('common.done'), onPress: () => setOpen(false) }}
         >
-          <CapsuleChoice
-            label={title}
-            value={method?.id}
-            options={methods
-              .filter(({ kind }) => city?.paymentKinds.includes(kind))
-              .map((each) => ({ value: each.id, label: methodName(each) }))}
-            onChange={(paymentMethodId) =>
-              useRideDraft.setState({ paymentMethodId })
-            }
+          <MethodChoice
+            kinds={city?.paymentKinds}
+            chosenId={method?.id}
+            onChoose={choose}
           />
         </DialogShell>
       )}

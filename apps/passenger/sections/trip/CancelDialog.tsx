@@ -18,7 +18,7 @@ import { Txt } from '../../components/Txt';
 import { useServerNow } from '../../hooks/useServerNow';
 import { countdownText } from '../../utils/countdown';
 import { failureText, isRefusal, Unanswered } from '../../utils/failures';
-import { wordingFor } from '../../utils/labels';
+import { methodName, wordingFor } from '../../utils/labels';
 
 const REASONS = ['plans', 'wait', 'address', 'driver'] as const;
 
@@ -78,6 +78,13 @@ export function CancelDialog({
           icon="checkmark-circle"
           text={freeFor ? t('trip.freeFor', { time: freeFor }) : t('trip.free')}
         />
+      )}
+      {fee > 0 && (
+        <Txt kind="secondary">
+          {t(`payments.fee.${trip.paymentMethod.kind}`, {
+            name: methodName(trip.paymentMethod),
+          })}
+        </Txt>
       )}
       <Txt kind="small">{t('trip.reason')}</Txt>
       <CapsuleChoice

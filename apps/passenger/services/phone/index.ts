@@ -1,9 +1,11 @@
 // The real services. Crashlytics is apart, since it needs a native build.
+import { createURL } from 'expo-linking';
 import * as SecureStore from 'expo-secure-store';
 import { Linking } from 'react-native';
 import type { AppServices } from '..';
 import { deviceLocator } from './device-locator';
 import { httpBackend } from './http-backend';
+import { inAppBrowser } from './in-app-browser';
 import { NativeMap } from './NativeMap';
 import { NativeWhenPicker } from './NativeWhenPicker';
 import { socketFeed } from './socket-feed';
@@ -16,6 +18,7 @@ export const phoneServices = (
   MapView: NativeMap,
   WhenPicker: NativeWhenPicker,
   locator: deviceLocator,
+  browser: inAppBrowser(createURL('payment')),
   secrets: {
     get: SecureStore.getItemAsync,
     set: SecureStore.setItemAsync,

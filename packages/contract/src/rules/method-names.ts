@@ -1,5 +1,5 @@
 // What a payment method is called, wherever she reads of it.
-import type { PayMethod } from '../schemas/payments';
+import type { LedgerLine, PayMethod } from '../schemas/payments';
 import type { Lang } from './languages';
 
 const KIND_NAMES = {
@@ -10,10 +10,17 @@ const KIND_NAMES = {
 };
 
 /** `Visa •••• 4242`, `Efectivo`, or her company's name. */
-export function methodName(
+export function nameOfMethod(
   { kind, label, last4 }: Omit<PayMethod, 'id'>,
   language: Lang
 ): string {
   if (last4) return `${label} •••• ${last4}`;
   return kind === 'corporate' ? label : KIND_NAMES[kind][language];
 }
+
+/** A debt may have been paid with another method than its trip's own. */
+export const methodThatPaid = (
+  trip: { paymentMethod: Omit<PayMethod, 'id'> },
+  timeline: Pick<LedgerLine, 'kind' | 'method'>[]
+) =>
+  timeline.find(({ kind }) => kind === 'charged')?.method ?? trip.paymentMethod;

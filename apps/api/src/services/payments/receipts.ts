@@ -1,4 +1,5 @@
 // A trip's money as she is told of it: in the app, and by e-mail if she has one.
+import { methodThatPaid } from '@ohtli/contract';
 import type { Tx } from '../../database/connection';
 import type { TripRow } from '../../database/models/trips';
 import { found } from '../../errors/refusal';
@@ -23,9 +24,7 @@ export const receiptJob: Job<{ tripId: string }> = {
     const user = await ctx.db.users.findByPk(trip.userId);
     if (!user?.email) return;
     const { due, timeline } = await moneyOfTrip(ctx, user.id, tripId);
-    // A debt may have been paid with another method than the trip's own.
-    const charge = timeline.find(({ kind }) => kind === 'charged');
-    const method = charge?.method ?? trip.paymentMethod;
+    const method = methodThatPaid(trip, timeline);
     await ctx.mail.send({
       to: user.email,
       ...receiptMail({ trip, method, due }, user.language),
