@@ -1,7 +1,7 @@
 // Runs the bundlers, for `npm run dev`, the tests and CI.
 import { spawn, type StdioOptions } from 'node:child_process';
 import { once } from 'node:events';
-import { join } from 'node:path';
+import { join, resolve } from 'node:path';
 import { PROJECT_ROOT } from './server/environment';
 
 // Expo needs no account or network here, and downloads no debugger.
@@ -27,7 +27,7 @@ export function startTool(
   { env, stdio }: ToolOptions = {}
 ) {
   return spawn(join(PROJECT_ROOT, 'node_modules/.bin', tool), args, {
-    cwd: join(PROJECT_ROOT, folder),
+    cwd: resolve(PROJECT_ROOT, folder),
     env: { ...process.env, ...QUIET_EXPO, ...env },
     stdio: stdio ?? ['ignore', 'inherit', 'inherit'],
   });

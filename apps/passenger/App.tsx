@@ -9,6 +9,7 @@ import { queryCache } from './api/cache';
 import { Toasts } from './components/Toasts';
 import { ServicesContext } from './contexts/services';
 import { useStartup } from './hooks/useStartup';
+import { CrashNet } from './layout/CrashNet';
 import { Root } from './navigation/Root';
 import type { AppServices } from './services';
 
@@ -20,7 +21,9 @@ export function OhtliApp({ services }: { services: AppServices }) {
         <GestureHandlerRootView>
           <SafeAreaProvider>
             <StatusBar style="auto" />
-            {started && <Root />}
+            <CrashNet crashes={services.crashes}>
+              {started && <Root />}
+            </CrashNet>
             <Toasts />
           </SafeAreaProvider>
         </GestureHandlerRootView>

@@ -1,6 +1,6 @@
 // The browser tests: the real app in Chromium, against the real server.
 import { defineConfig } from '@playwright/test';
-import { chromiumOptions } from './support/chromium';
+import { chromiumOptions } from '../../dev/chromium';
 
 export default defineConfig({
   outputDir: '../../test-results',

@@ -7,6 +7,7 @@ import { watchReachability } from '../api/reachability';
 import { restoreSession } from '../api/session';
 import type { AppServices } from '../services';
 import { currentLanguage } from '../store/language';
+import { withoutPersonalData } from '../utils/crash-report';
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -16,7 +17,9 @@ export function useStartup(services: AppServices): boolean {
   useEffect(() => {
     async function start() {
       // If the phone's storage fails, she can still sign in afresh.
-      await restoreSession().catch(services.crashes.report);
+      await restoreSession().catch((error: unknown) =>
+        services.crashes.report(withoutPersonalData(error))
+      );
       await i18next.changeLanguage(currentLanguage());
       setStarted(true);
       SplashScreen.hide();

@@ -10,6 +10,8 @@ export const es = {
   notNow: 'Ahora no',
   loading: 'Cargando',
   failed: 'No se pudo',
+  crashed: 'Algo salió mal',
+  crashedHint: 'Tus viajes y tus datos están a salvo. Vuelve a intentarlo.',
   offline: 'Sin conexión',
   unreachable:
     'No pudimos conectar con Ohtli. Revisa tu conexión e inténtalo de nuevo.',
@@ -30,6 +32,8 @@ export const en: typeof es = {
   notNow: 'Not now',
   loading: 'Loading',
   failed: "That didn't work",
+  crashed: 'Something went wrong',
+  crashedHint: 'Your trips and your details are safe. Try again.',
   offline: "You're offline",
   unreachable: "We couldn't reach Ohtli. Check your connection and try again.",
   yesterday: 'Yesterday',

@@ -114,7 +114,6 @@ export function WebMap({
       zoom: CLOSEST_FIT,
       minZoom: 4,
       maxZoom: 18,
-      zoomSnap: 0.5,
       zoomControl: false,
       // Leaflet ignores a new view that is asked for during a zoom animation.
       zoomAnimation: false,
@@ -180,7 +179,8 @@ export function WebMap({
       ref={element}
       className="web-map"
       style={style}
-      onPointerDownCapture={byHand}
+      onPointerMoveCapture={({ buttons }) => buttons && byHand()}
+      onDoubleClickCapture={byHand}
       onWheelCapture={byHand}
       onKeyDownCapture={byHand}
     />

@@ -5,6 +5,9 @@ import {
 } from '@react-native-firebase/crashlytics';
 import type { CrashReporter } from '../device';
 
+// Asked for at start, since that is what installs its handler for fatal errors.
+const crashlytics = getCrashlytics();
+
 export const crashlyticsReporter: CrashReporter = {
-  report: (error) => recordError(getCrashlytics(), error),
+  report: (error) => recordError(crashlytics, error),
 };
