@@ -6,6 +6,10 @@ import {
   forgetContact,
   saveContact,
 } from '../services/accounts/contacts';
+import {
+  eraseAccount,
+  eraseAccountByCode,
+} from '../services/accounts/deletion';
 import { changeProfile } from '../services/accounts/profile';
 import { endSession, startSession } from '../services/accounts/sessions';
 import type { Controller } from './handler';
@@ -17,6 +21,8 @@ export const accountsController: Controller<typeof accountEndpoints> = {
   signOut: (ctx, { caller }) => endSession(ctx, caller.id),
   getProfile: (_ctx, { caller }) => caller,
   saveProfile: (ctx, { caller, input }) => changeProfile(ctx, caller, input),
+  deleteAccount: (ctx, { caller }) => eraseAccount(ctx, caller.id),
+  deleteAccountByCode: (ctx, { input }) => eraseAccountByCode(ctx, input),
   listContacts: (ctx, { caller }) => contactsOf(ctx, caller.id),
   addContact: (ctx, { caller, input }) => saveContact(ctx, caller.id, input),
   removeContact: (ctx, { caller, input }) =>

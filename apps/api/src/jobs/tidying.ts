@@ -5,6 +5,8 @@ import type { Context } from '../services/context';
 // A quote outlives its expiry, so that asking with it gets a fresh fare.
 const KEPT_S = 2 * DAY_S;
 
+const JUST_DELETED = 'user_id in (select id from users where deleted_at > $1)';
+
 const DELETIONS = [
   'delete from quotes where expires_at < $1',
   'delete from sign_in_codes where expires_at < $1',
@@ -12,6 +14,10 @@ const DELETIONS = [
   'delete from quotas where resets_at < $1',
   'delete from operator_sessions where expires_at < $1',
   'delete from boundary_uploads where uploaded_at < $1',
+  // What another server was still writing as an account was deleted.
+  `delete from quotes where ${JUST_DELETED}`,
+  `delete from trail_points
+   where trip_id in (select id from trips where ${JUST_DELETED})`,
 ];
 
 export async function tidyUp(ctx: Context): Promise<void> {

@@ -8,7 +8,15 @@ import {
   contactSchema,
   profileChanges,
 } from '../schemas/accounts';
-import { byId, noInput, noReply, phoneField } from '../schemas/fields';
+import {
+  byId,
+  centavosField,
+  noInput,
+  noReply,
+  phoneField,
+} from '../schemas/fields';
+
+const provenPhone = z.object({ phone: phoneField, code: codeField });
 
 export const accountEndpoints = {
   requestCode: {
@@ -24,7 +32,7 @@ export const accountEndpoints = {
     method: 'post',
     path: '/sign-in/verify',
     access: 'anyone',
-    input: z.object({ phone: phoneField, code: codeField }),
+    input: provenPhone,
     reply: z.object({ token: z.string(), user: accountSchema }),
   },
   signOut: {
@@ -50,6 +58,22 @@ export const accountEndpoints = {
     access: 'passenger',
     input: profileChanges,
     reply: accountSchema,
+  },
+  deleteAccount: {
+    summary: 'Cancel her bookings and erase her, unless a trip is under way',
+    method: 'delete',
+    path: '/me',
+    access: 'passenger',
+    input: noInput,
+    reply: noReply,
+  },
+  deleteAccountByCode: {
+    summary: 'Delete an account with a sign-in code in place of a token',
+    method: 'post',
+    path: '/account-deletion',
+    access: 'anyone',
+    input: provenPhone,
+    reply: z.object({ owed: centavosField }),
   },
   listContacts: {
     summary: 'Her emergency contacts',

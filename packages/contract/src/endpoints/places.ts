@@ -4,12 +4,20 @@ import type { EndpointTable } from '../endpoint';
 import { LIMITS } from '../rules/limits';
 import { citySchema, vehicleKindSchema } from '../schemas/cities';
 import {
+  blankable,
+  byId,
   latLngQuery,
+  nameField,
   noInput,
+  noReply,
   pointSchema,
   textField,
 } from '../schemas/fields';
-import { nearbyCarSchema, placeSchema } from '../schemas/places';
+import {
+  nearbyCarSchema,
+  placeSchema,
+  savedPlaceSchema,
+} from '../schemas/places';
 
 export const placeEndpoints = {
   searchPlaces: {
@@ -35,6 +43,32 @@ export const placeEndpoints = {
     access: 'passenger',
     input: noInput,
     reply: z.array(pointSchema),
+  },
+  listSavedPlaces: {
+    summary: 'Her home, her work, and the places that she named',
+    method: 'get',
+    path: '/saved-places',
+    access: 'passenger',
+    input: noInput,
+    reply: z.array(savedPlaceSchema),
+  },
+  savePlace: {
+    summary: 'Save a place, or move the one of this kind and name',
+    method: 'post',
+    path: '/saved-places',
+    access: 'passenger',
+    input: savedPlaceSchema
+      .omit({ id: true })
+      .extend({ name: blankable(nameField) }),
+    reply: savedPlaceSchema,
+  },
+  removeSavedPlace: {
+    summary: 'Remove a saved place',
+    method: 'delete',
+    path: '/saved-places/:id',
+    access: 'passenger',
+    input: byId,
+    reply: noReply,
   },
   getCityAt: {
     summary: 'The active city at a point, or null outside all of them',

@@ -9,6 +9,7 @@ import {
   centavosField,
   idField,
   instantField,
+  noInput,
   noteField,
   pointSchema,
 } from '../schemas/fields';
@@ -57,6 +58,14 @@ export const tripEndpoints = {
     }),
     reply: z.array(tripSummarySchema),
     paged: true,
+  },
+  getTripTotals: {
+    summary: 'How many trips she has completed, and the CO2 offset for them',
+    method: 'get',
+    path: '/me/totals',
+    access: 'passenger',
+    input: noInput,
+    reply: z.object({ trips: z.int(), co2OffsetKg: z.number() }),
   },
   getTrip: {
     summary: 'One of her trips, with its route and the car',

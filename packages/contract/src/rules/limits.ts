@@ -11,6 +11,8 @@ export const LIMITS = {
   supportMessageLength: 5000,
   ticketReplies: 100,
   emergencyContacts: 5,
+  /** Saved places besides home and work. */
+  namedPlaces: 10,
   bookings: 10,
   savedMethods: 10,
   unpaidTrips: 3,

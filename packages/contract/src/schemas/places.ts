@@ -1,6 +1,6 @@
 // Named places, the roads between them and the cars on those roads.
 import { z } from 'zod';
-import { latLngSchema } from './fields';
+import { idField, latLngSchema, pointSchema } from './fields';
 
 export const placeSchema = latLngSchema.extend({
   name: z.string(),
@@ -18,6 +18,17 @@ export const placeSchema = latLngSchema.extend({
   approximate: z.literal(true).optional(),
 });
 export type Place = z.infer<typeof placeSchema>;
+
+export const SAVED_PLACE_KINDS = ['home', 'work', 'other'] as const;
+
+export const savedPlaceSchema = z.object({
+  id: idField,
+  kind: z.enum(SAVED_PLACE_KINDS),
+  /** Empty for home and work, which each language names. */
+  name: z.string(),
+  point: pointSchema,
+});
+export type SavedPlace = z.infer<typeof savedPlaceSchema>;
 
 export const roadRouteSchema = z.object({
   /** An encoded polyline with six decimals. */

@@ -6,6 +6,8 @@ import { trips } from './040-trips';
 import { payments } from './050-payments';
 import { safety } from './060-safety';
 import { support } from './070-support';
+import { savedPlaces } from './071-saved-places';
+import { history } from './072-history';
 import { operatorConsole } from './080-console';
 
 export const MIGRATIONS: Record<string, string> = {
@@ -16,5 +18,7 @@ export const MIGRATIONS: Record<string, string> = {
   '050-payments': payments,
   '060-safety': safety,
   '070-support': support,
+  '071-saved-places': savedPlaces,
+  '072-history': history,
   '080-console': operatorConsole,
 };

@@ -1,9 +1,9 @@
-// Passengers and their emergency contacts.
-import type { Contact, Lang, Music } from '@ohtli/contract';
+// Passengers, their emergency contacts and their saved places.
+import type { Contact, Lang, Music, SavedPlace } from '@ohtli/contract';
 import { DataTypes, type Sequelize } from 'sequelize';
 import { idColumn, type Stored } from './table';
 
-const { DATE, INTEGER, TEXT, UUID } = DataTypes;
+const { DATE, INTEGER, JSONB, TEXT, UUID } = DataTypes;
 
 export interface UserRow {
   id: string;
@@ -32,6 +32,8 @@ export type ContactRecord = Stored<
   Contact & { userId: string; createdAt: Date }
 >;
 
+type SavedPlaceRecord = Stored<SavedPlace & { userId: string }>;
+
 export const defineAccountModels = (sequelize: Sequelize) => ({
   users: sequelize.define<UserRecord>('users', {
     id: idColumn(),
@@ -58,5 +60,12 @@ export const defineAccountModels = (sequelize: Sequelize) => ({
     name: TEXT,
     phone: TEXT,
     createdAt: DATE,
+  }),
+  savedPlaces: sequelize.define<SavedPlaceRecord>('saved_places', {
+    id: idColumn(),
+    userId: UUID,
+    kind: TEXT,
+    name: TEXT,
+    point: JSONB,
   }),
 });

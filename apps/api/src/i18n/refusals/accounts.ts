@@ -1,4 +1,4 @@
-// Refusals about signing in and the profile.
+// Refusals about signing in, the profile and deleting an account.
 
 export const accountRefusals = {
   code_wrong: {
@@ -40,5 +40,25 @@ export const accountRefusals = {
     status: 409,
     es: 'Puedes tener hasta {limit} contactos de emergencia.',
     en: 'You can have up to {limit} emergency contacts.',
+  },
+  place_unnamed: {
+    status: 400,
+    es: 'Ponle un nombre a este lugar.',
+    en: 'Give this place a name.',
+  },
+  too_many_places: {
+    status: 409,
+    es: 'Puedes guardar hasta {limit} lugares, además de casa y trabajo.',
+    en: 'You can save up to {limit} places besides home and work.',
+  },
+  trip_active: {
+    status: 409,
+    es: 'Tienes un viaje en curso. Podrás eliminar tu cuenta cuando termine.',
+    en: 'You have a trip under way. You can delete your account once it ends.',
+  },
+  no_account: {
+    status: 404,
+    es: 'Este celular no tiene una cuenta de Ohtli.',
+    en: 'This number has no Ohtli account.',
   },
 };

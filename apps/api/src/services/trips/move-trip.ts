@@ -17,12 +17,14 @@ import { SAFETY_CONSEQUENCES } from '../safety/duties';
 import { textBookingNews } from './booking-news';
 import type { Consequence, Move } from './consequence';
 import { reviseTrip } from './locked-trip';
+import { addToTotals } from './totals';
 
 const CONSEQUENCES: Consequence[] = [
   followSearch,
   renewOldHold,
   settlePayment,
   textBookingNews,
+  addToTotals,
   ...SAFETY_CONSEQUENCES,
 ];
 
