@@ -1,8 +1,11 @@
-// A page speaks its browser's language: Spanish, unless it prefers English.
+// A page speaks the language that its link names, or else its browser's: Spanish,
+// unless that prefers English.
 import { LANGS, type Bilingual, type Lang } from '@ohtli/contract';
 
+const asked = new URLSearchParams(location.search).getAll('lang');
+
 export const language: Lang =
-  navigator.languages
+  [...asked, ...navigator.languages]
     .map((tag) => LANGS.find((known) => known === tag.split('-')[0]))
     .find(Boolean) ?? 'es';
 

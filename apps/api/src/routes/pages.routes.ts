@@ -21,5 +21,7 @@ export function pageRoutes(ctx: Context): Router {
       'X-Robots-Tag': 'noindex, nofollow',
     })
   );
+  for (const page of ['privacy', 'delete-account'])
+    routes.get(`/${page}`, pagePolicy(), builtPage(WEB_DIR, `${page}.html`));
   return routes;
 }
