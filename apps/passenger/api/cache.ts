@@ -4,6 +4,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { QueryClient, type Query } from '@tanstack/react-query';
 import { persistQueryClient } from '@tanstack/react-query-persist-client';
+import { withinBudget } from './cache-budget';
 
 export const queryCache = new QueryClient({
   defaultOptions: {
@@ -30,31 +31,44 @@ const isWorthKeeping = ({ meta, state }: Query) =>
   state.data !== undefined &&
   Date.now() - state.dataUpdatedAt < KEPT_MS;
 
-const persister = createAsyncStoragePersister({
-  storage: AsyncStorage,
-  key: 'ohtli.cache',
-  throttleTime: 250,
-});
+const STORAGE_KEY = 'ohtli.cache';
+
 let stopKeeping: (() => void) | undefined;
 
 /** Restores and keeps saving this account's cache. Another's is discarded. */
 export async function openCache(userId: string): Promise<void> {
+  let keeping = true;
+  const persister = createAsyncStoragePersister({
+    key: STORAGE_KEY,
+    throttleTime: 250,
+    serialize: (cache) => JSON.stringify(withinBudget(cache)),
+    storage: {
+      ...AsyncStorage,
+      // A save may still be waiting its turn when she signs out.
+      setItem: (key, text) => keeping && AsyncStorage.setItem(key, text),
+    },
+  });
   const [stop, restored] = persistQueryClient({
     queryClient: queryCache,
     persister,
     buster: userId,
     maxAge: Infinity,
-    dehydrateOptions: { shouldDehydrateQuery: isWorthKeeping },
+    dehydrateOptions: {
+      shouldDehydrateQuery: isWorthKeeping,
+      shouldDehydrateMutation: () => false,
+    },
     hydrateOptions: { defaultOptions: { queries: kept } },
   });
-  stopKeeping = stop;
+  stopKeeping = () => {
+    keeping = false;
+    stop();
+  };
   // An unreadable cache has been removed, and the server has it all.
   await restored.catch(() => {});
 }
 
 export async function eraseCache(): Promise<void> {
-  // Cleared first, so that a save still waiting its turn writes nothing of hers.
-  queryCache.clear();
   stopKeeping?.();
-  await persister.removeClient();
+  queryCache.clear();
+  await AsyncStorage.removeItem(STORAGE_KEY);
 }

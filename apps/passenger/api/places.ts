@@ -1,11 +1,11 @@
 // Places, and what the service offers at them.
-import type { LatLng } from '@ohtli/contract';
+import type { InputOf, LatLng } from '@ohtli/contract';
 import {
   keepPreviousData,
   queryOptions,
   skipToken,
 } from '@tanstack/react-query';
-import { kept } from './cache';
+import { kept, queryCache } from './cache';
 import { call } from './client';
 
 /** Rounded, so that a GPS's jitter asks nothing new. */
@@ -62,3 +62,19 @@ export const recentPlacesQuery = queryOptions({
   queryKey: ['recent-places'],
   queryFn: () => call('listRecentPlaces'),
 });
+
+export const savedPlacesQuery = queryOptions({
+  ...kept,
+  queryKey: ['saved-places'],
+  queryFn: () => call('listSavedPlaces'),
+});
+
+export async function savePlace(place: InputOf<'savePlace'>): Promise<void> {
+  await call('savePlace', place);
+  await queryCache.invalidateQueries(savedPlacesQuery);
+}
+
+export async function removeSavedPlace(id: string): Promise<void> {
+  await call('removeSavedPlace', { id });
+  await queryCache.invalidateQueries(savedPlacesQuery);
+}

@@ -4,6 +4,7 @@ import {
   hasEnded,
   isLive,
   Refused,
+  secondsBetween,
   type InputOf,
   type Trip,
 } from '@ohtli/contract';
@@ -36,7 +37,29 @@ export const liveTripsQuery = queryOptions({
   refetchInterval: 30_000,
 });
 
+/** Soonest first. She can't have more bookings than fit in a page. */
+export const scheduledTripsQuery = queryOptions({
+  ...kept,
+  queryKey: [...TRIP_LISTS, 'scheduled'],
+  async queryFn() {
+    const { data } = await call('listTrips', { status: 'scheduled' });
+    return data.sort((a, b) =>
+      secondsBetween(b.scheduledFor ?? 0, a.scheduledFor ?? 0)
+    );
+  },
+});
+
 const tripKey = (id: string) => ['trip', id];
+
+/** Takes a booking that fell due or was cancelled off its list, if it is there. */
+function unlistBooking({ id, status }: Trip): boolean {
+  const { queryKey } = scheduledTripsQuery;
+  const bookings = queryCache.getQueryData(queryKey) ?? [];
+  const others = bookings.filter((booking) => booking.id !== id);
+  if (status === 'scheduled' || others.length === bookings.length) return false;
+  queryCache.setQueryData(queryKey, others);
+  return true;
+}
 
 /** The newer of this trip and the cached one, with what depends on it updated. */
 function reconcile(trip: Trip): Trip {
@@ -55,7 +78,7 @@ function reconcile(trip: Trip): Trip {
   const changedOnceEnded =
     hasEnded(trip.status) &&
     (wasLive || (known && known.version < trip.version));
-  if (changedOnceEnded)
+  if (unlistBooking(trip) || changedOnceEnded)
     void queryCache.invalidateQueries({ queryKey: TRIP_LISTS });
   return trip;
 }

@@ -46,6 +46,13 @@ export function useCheckedForm<Typed extends FieldValues, Clean>(
     saving.current = false;
   }
 
-  const { isSubmitting, errors } = form.formState;
-  return { ...form, submit, busy: isSubmitting, failure: errors.root?.message };
+  const { isDirty, isSubmitting, errors } = form.formState;
+  return {
+    ...form,
+    submit,
+    busy: isSubmitting,
+    /** Leaving now would lose something that she typed. */
+    unsaved: isDirty && !isSubmitting,
+    failure: errors.root?.message,
+  };
 }

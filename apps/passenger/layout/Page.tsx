@@ -1,5 +1,5 @@
 // A screen with no map: a title, content that scrolls, and its main action.
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BackTile } from '../components/BackTile';
@@ -15,12 +15,22 @@ interface Props {
   actions?: ReactNode;
   /** False when the content is a list that scrolls and pads itself. */
   scroll?: boolean;
+  /** Keeps the end in view as the content grows, as a conversation does. */
+  followsEnd?: boolean;
   children: ReactNode;
 }
 
-export function Page({ title, back, actions, scroll = true, children }: Props) {
+export function Page({
+  title,
+  back,
+  actions,
+  scroll = true,
+  followsEnd,
+  children,
+}: Props) {
   const { top } = useSafeAreaInsets();
   const bottomGap = useBottomGap(!!actions);
+  const scroller = useRef<ScrollView>(null);
   return (
     <KeyboardAvoidingView behavior="padding" className="flex-1 bg-page">
       <View
@@ -36,6 +46,10 @@ export function Page({ title, back, actions, scroll = true, children }: Props) {
       </View>
       {scroll ? (
         <ScrollView
+          ref={scroller}
+          onContentSizeChange={() =>
+            followsEnd && scroller.current?.scrollToEnd({ animated: false })
+          }
           keyboardShouldPersistTaps="handled"
           contentContainerClassName="grow"
         >

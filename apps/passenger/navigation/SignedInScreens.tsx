@@ -6,6 +6,7 @@ import { PlaceSearchScreen } from '../screens/PlaceSearchScreen';
 import { RideOptionsScreen } from '../screens/RideOptionsScreen';
 import { TripCompleteScreen } from '../screens/TripCompleteScreen';
 import { TripScreen } from '../screens/TripScreen';
+import { accountScreens } from './account-screens';
 import { Stack, STACK_OPTIONS } from './stack';
 import { TabScreens } from './TabScreens';
 
@@ -13,6 +14,7 @@ export function SignedInScreens() {
   return (
     <Stack.Navigator screenOptions={STACK_OPTIONS}>
       <Stack.Screen name="Tabs" component={TabScreens} />
+      {accountScreens}
       <Stack.Screen name="Search" component={PlaceSearchScreen} />
       <Stack.Screen name="PickOnMap" component={PickOnMapScreen} />
       <Stack.Screen name="RideOptions" component={RideOptionsScreen} />

@@ -6,9 +6,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { payMethodsQuery } from '../api/payments';
 import { Glyph, type GlyphName } from '../components/Glyph';
 import { useLanguageOnServer } from '../hooks/useAppLanguage';
+import { useKeptHistory } from '../hooks/useKeptHistory';
 import { useLiveTrips } from '../hooks/useLiveTrips';
 import { useLocating } from '../hooks/useLocating';
+import { AccountScreen } from '../screens/AccountScreen';
 import { HomeMapScreen } from '../screens/HomeMapScreen';
+import { TripsScreen } from '../screens/TripsScreen';
 import { useColours } from '../themes/useColours';
 import type { TabRoutes } from '../types/routes';
 
@@ -30,6 +33,7 @@ export function TabScreens() {
   const { muted } = useColours();
   const { bottom } = useSafeAreaInsets();
   useLocating();
+  useKeptHistory();
   useLiveTrips();
   useLanguageOnServer();
   // So that Ride options waits for its fares alone.
@@ -49,6 +53,16 @@ export function TabScreens() {
         name="Home"
         component={HomeMapScreen}
         options={tab(t('home.tab'), 'map', 'map-outline')}
+      />
+      <Tabs.Screen
+        name="Trips"
+        component={TripsScreen}
+        options={tab(t('history.tab'), 'time', 'time-outline')}
+      />
+      <Tabs.Screen
+        name="Account"
+        component={AccountScreen}
+        options={tab(t('account.tab'), 'person', 'person-outline')}
       />
     </Tabs.Navigator>
   );

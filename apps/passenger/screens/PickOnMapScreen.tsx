@@ -7,7 +7,7 @@ import { placeAtQuery } from '../api/places';
 import { ActionButton } from '../components/ActionButton';
 import { BackTile } from '../components/BackTile';
 import { usePickup } from '../hooks/usePickup';
-import { useStopChoice } from '../hooks/useStopChoice';
+import { usePlaceChoice } from '../hooks/usePlaceChoice';
 import { MapPage } from '../layout/MapPage';
 import { PinMap, PinnedPlace } from '../sections/search/Pin';
 import type { ScreenProps } from '../types/routes';
@@ -15,8 +15,8 @@ import { ZOCALO } from '../utils/map-frames';
 
 export function PickOnMapScreen({ route }: ScreenProps<'PickOnMap'>) {
   const { t } = useTranslation();
-  const { stop, place: typed } = route.params;
-  const { choosePoint } = useStopChoice(stop);
+  const { purpose, place: typed } = route.params;
+  const { choosePoint, saving } = usePlaceChoice(purpose);
   const { spot, outside } = usePickup();
   const [pin, setPin] = useState<LatLng>(
     typed ?? (outside ? undefined : spot) ?? ZOCALO
@@ -30,7 +30,12 @@ export function PickOnMapScreen({ route }: ScreenProps<'PickOnMap'>) {
       controls={<BackTile />}
       actions={
         <ActionButton
-          label={t(`search.confirm.${stop}`)}
+          label={t(
+            typeof purpose === 'string'
+              ? `search.confirm.${purpose}`
+              : 'places.confirm'
+          )}
+          busy={saving}
           disabled={!address}
           onPress={() =>
             address && choosePoint({ lat: pin.lat, lng: pin.lng, address })

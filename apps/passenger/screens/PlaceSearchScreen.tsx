@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { Page } from '../layout/Page';
-import { RecentPlaces } from '../sections/search/RecentPlaces';
+import { UsualPlaces } from '../sections/search/UsualPlaces';
 import { SearchShortcuts } from '../sections/search/SearchShortcuts';
 import { StopInputs } from '../sections/search/StopInputs';
 import { Suggestions } from '../sections/search/Suggestions';
@@ -30,9 +30,9 @@ export function PlaceSearchScreen({
         keyboardShouldPersistTaps="handled"
         contentContainerClassName="px-5 pb-5"
       >
-        {text !== '' && <Suggestions key={stop} stop={stop} text={text} />}
-        <SearchShortcuts stop={stop} />
-        {text === '' && <RecentPlaces stop={stop} />}
+        {text !== '' && <Suggestions key={stop} purpose={stop} text={text} />}
+        <SearchShortcuts purpose={stop} />
+        {text === '' && <UsualPlaces stop={stop} />}
       </ScrollView>
     </Page>
   );

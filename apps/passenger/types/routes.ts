@@ -1,22 +1,51 @@
 // Every screen, and what it is opened with.
-import type { Parcel, Place, Point, Quote, ServiceCity } from '@ohtli/contract';
+import type {
+  Parcel,
+  Place,
+  Point,
+  Quote,
+  SavedPlace,
+  ServiceCity,
+  TripSummary,
+} from '@ohtli/contract';
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 export type Stop = 'pickup' | 'dropoff';
+export type PlaceLabel = Pick<SavedPlace, 'kind' | 'name'>;
+/** What she is picking a place for: an end of a ride, or to save it as this. */
+export type PlacePurpose = Stop | PlaceLabel;
 
 export type TabRoutes = {
   Home: undefined;
+  Trips: { list?: 'past' | 'scheduled' } | undefined;
+  Account: undefined;
 };
 
-export type Routes = {
+type AccountRoutes = {
+  TripDetail: { tripId: string };
+  PersonalDetails: undefined;
+  Contacts: undefined;
+  SavedPlaces: undefined;
+  SavePlace: PlaceLabel;
+  Preferences: undefined;
+  DeleteAccount: undefined;
+  Support: undefined;
+  NewTicket: { trip: TripSummary } | undefined;
+  Ticket: { ticketId: string };
+  DriveWithUs: undefined;
+  ForCompanies: undefined;
+};
+
+export type Routes = AccountRoutes & {
   Welcome: undefined;
   Code: undefined;
   ProfileSetup: undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Search: { stop: Stop };
   /** With `place`, she confirms where it is and its name is kept. */
-  PickOnMap: { stop: Stop; place?: Place };
+  PickOnMap: { purpose: PlacePurpose; place?: Place };
   RideOptions: {
     pickup: Point;
     dropoff: Point;
@@ -31,5 +60,10 @@ export type Routes = {
 
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<
   Routes,
+  Name
+>;
+
+export type TabProps<Name extends keyof TabRoutes> = BottomTabScreenProps<
+  TabRoutes,
   Name
 >;

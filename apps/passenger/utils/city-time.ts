@@ -1,5 +1,5 @@
 // Times as a city's clocks show them, whatever zone the phone is set to.
-import type { Moment } from '@ohtli/contract';
+import type { Moment, TripSummary } from '@ohtli/contract';
 import dayjs from 'dayjs';
 import 'dayjs/locale/es';
 import utc from 'dayjs/plugin/utc';
@@ -35,3 +35,15 @@ export function dayAndClockText(
   );
   return `${named ?? day.format(format)}, ${clockText(at, utcOffsetMin)}`;
 }
+
+/** When a ride is booked for, or else when she asked for it. */
+export const rideTimeText = (trip: TripSummary, now: Moment): string =>
+  dayAndClockText(
+    trip.scheduledFor ?? trip.requestedAt,
+    trip.utcOffsetMin,
+    now
+  );
+
+/** For what belongs to no city, such as a message. */
+export const phoneTimeText = (at: Moment, now: Moment): string =>
+  dayAndClockText(at, -new Date(at).getTimezoneOffset(), now);

@@ -10,7 +10,7 @@ import { useScreens } from '../../hooks/useScreens';
 import { useIsOffline } from '../../store/connection';
 import { useWhereabouts } from '../../store/whereabouts';
 import { WhenSwitch } from '../booking/WhenSwitch';
-import { RecentPlaces } from '../search/RecentPlaces';
+import { UsualPlaces } from '../search/UsualPlaces';
 import { NoLocation, NotServedHere } from './PickupObstacles';
 
 export function RideStarter() {
@@ -44,7 +44,7 @@ export function RideStarter() {
         </Tap>
         <WhenSwitch city={city} />
       </View>
-      <RecentPlaces stop="dropoff" most={3} />
+      <UsualPlaces stop="dropoff" most={3} />
     </View>
   );
 }

@@ -4,9 +4,9 @@ import { ListRow } from '../../components/ListRow';
 import { useScreens } from '../../hooks/useScreens';
 import { useRideDraft } from '../../store/ride';
 import { useWhereabouts } from '../../store/whereabouts';
-import type { Stop } from '../../types/routes';
+import type { PlacePurpose } from '../../types/routes';
 
-export function SearchShortcuts({ stop }: { stop: Stop }) {
+export function SearchShortcuts({ purpose }: { purpose: PlacePurpose }) {
   const { t } = useTranslation();
   const screens = useScreens();
   const located = useWhereabouts(({ status }) => status === 'found');
@@ -18,7 +18,7 @@ export function SearchShortcuts({ stop }: { stop: Stop }) {
 
   return (
     <>
-      {stop === 'pickup' && located && (
+      {purpose === 'pickup' && located && (
         <ListRow
           icon="locate"
           title={t('search.myLocation')}
@@ -28,7 +28,7 @@ export function SearchShortcuts({ stop }: { stop: Stop }) {
       <ListRow
         icon="pin-outline"
         title={t('search.onMap')}
-        onPress={() => screens.navigate('PickOnMap', { stop })}
+        onPress={() => screens.navigate('PickOnMap', { purpose })}
       />
     </>
   );

@@ -8,10 +8,11 @@ import type { GlyphName } from '../../components/Glyph';
 import { ListRow } from '../../components/ListRow';
 import { Loaded } from '../../components/Loaded';
 import { Signpost } from '../../components/Signpost';
+import { Skeleton } from '../../components/Skeleton';
 import { Txt } from '../../components/Txt';
 import { usePickup } from '../../hooks/usePickup';
-import { useStopChoice } from '../../hooks/useStopChoice';
-import type { Stop } from '../../types/routes';
+import { usePlaceChoice } from '../../hooks/usePlaceChoice';
+import type { PlacePurpose } from '../../types/routes';
 
 const ICONS: Record<Place['kind'], GlyphName> = {
   landmark: 'location-outline',
@@ -22,11 +23,19 @@ const ICONS: Record<Place['kind'], GlyphName> = {
   neighbourhood: 'map-outline',
 };
 
-export function Suggestions({ stop, text }: { stop: Stop; text: string }) {
+export function Suggestions({
+  purpose,
+  text,
+}: {
+  purpose: PlacePurpose;
+  text: string;
+}) {
   const { t } = useTranslation();
   const { spot } = usePickup();
-  const { choosePlace } = useStopChoice(stop);
+  const { choosePlace, saving } = usePlaceChoice(purpose);
   const [settled] = useDebounce(text, 200);
+  const search = useQuery(placeSearchQuery(settled, spot));
+  if (saving) return <Skeleton count={1} />;
 
   const row = (place: Place) => (
     <ListRow
@@ -43,7 +52,7 @@ export function Suggestions({ stop, text }: { stop: Stop; text: string }) {
   );
 
   return (
-    <Loaded query={useQuery(placeSearchQuery(settled, spot))}>
+    <Loaded query={search}>
       {(places) =>
         places.length > 0 ? (
           places.map(row)

@@ -1,0 +1,49 @@
+// A trip in a list: a past one opens its detail, and a booking can be cancelled.
+import type { TripSummary } from '@ohtli/contract';
+import { useTranslation } from 'react-i18next';
+import { ActionButton } from '../../components/ActionButton';
+import { Panel } from '../../components/Panel';
+import { RouteStops } from '../../components/RouteStops';
+import { Tap } from '../../components/Tap';
+import { Txt } from '../../components/Txt';
+import { useScreens } from '../../hooks/useScreens';
+import { useIsOffline } from '../../store/connection';
+import { methodName, vehicleName } from '../../utils/labels';
+import { TripHeadline } from './TripHeadline';
+
+export function PastTripCard({ trip }: { trip: TripSummary }) {
+  const screens = useScreens();
+  return (
+    <Tap onPress={() => screens.navigate('TripDetail', { tripId: trip.id })}>
+      <Panel>
+        <TripHeadline trip={trip} />
+        <RouteStops ride={trip} />
+      </Panel>
+    </Tap>
+  );
+}
+
+export function ScheduledTripCard({
+  trip,
+  onCancel,
+}: {
+  trip: TripSummary;
+  onCancel: () => void;
+}) {
+  const { t } = useTranslation();
+  return (
+    <Panel>
+      <TripHeadline trip={trip} />
+      <RouteStops ride={trip} />
+      <Txt kind="secondary">
+        {vehicleName(trip.vehicleType)} · {methodName(trip.paymentMethod)}
+      </Txt>
+      <ActionButton
+        look="secondary"
+        label={t('history.cancel')}
+        disabled={useIsOffline()}
+        onPress={onCancel}
+      />
+    </Panel>
+  );
+}

@@ -1,0 +1,83 @@
+// Her account: its menu, signing out and deleting it.
+
+export const es = {
+  tab: 'Cuenta',
+  title: 'Tu cuenta',
+  editProfile: 'Editar perfil',
+  saved: 'Guardamos tus cambios.',
+  settings: 'Ajustes',
+  contacts: 'Contactos',
+  preferences: 'Música e idioma',
+  defaultMusic: 'Música para tus viajes',
+  language: 'Idioma',
+  languageHint: 'También el de tus SMS y recibos.',
+  more: 'Ayuda y más',
+  privacy: 'Aviso de privacidad',
+  signOut: 'Cerrar sesión',
+  signOutTitle: '¿Cerrar sesión?',
+  signOutHint:
+    'Borraremos tus datos de este celular. Para volver a entrar te enviaremos un código.',
+  deletion: {
+    title: 'Eliminar cuenta',
+    erased: 'Lo que borramos',
+    identity: 'Tu nombre, celular, correo y contactos',
+    whereabouts: 'Tus lugares, direcciones, rutas y enlaces compartidos',
+    methods: 'Tus tarjetas y tu PayPal',
+    words: 'Tus mensajes, comentarios y destinatarios',
+    kept: 'Lo que conservamos',
+    receipts:
+      'El importe, la fecha, la distancia y la ciudad de cada viaje, sin tu nombre, para la contabilidad',
+    tripActive:
+      'Tienes un viaje en curso. Podrás eliminar tu cuenta cuando termine.',
+    bookings_one: 'Cancelaremos sin costo tu viaje programado.',
+    bookings_other: 'Cancelaremos sin costo tus {{count}} viajes programados.',
+    owed: 'Tienes {{amount}} por pagar. El adeudo sigue ligado a tu número, y pasa a cualquier cuenta que abras con él.',
+    action: 'Eliminar mi cuenta',
+    sure: '¿Eliminar tu cuenta?',
+    sureHint: 'No se puede deshacer.',
+    confirm: 'Eliminar para siempre',
+    keep: 'Conservar mi cuenta',
+    done: 'Eliminamos tu cuenta.',
+  },
+};
+
+export const en: typeof es = {
+  tab: 'Account',
+  title: 'Your account',
+  editProfile: 'Edit profile',
+  saved: 'Your changes are saved.',
+  settings: 'Settings',
+  contacts: 'Contacts',
+  preferences: 'Music and language',
+  defaultMusic: 'Default music',
+  language: 'Language',
+  languageHint: 'Also for your texts and receipts.',
+  more: 'Help and more',
+  privacy: 'Privacy notice',
+  signOut: 'Sign out',
+  signOutTitle: 'Sign out?',
+  signOutHint:
+    "We'll remove your data from this phone. To come back, we'll text you a code.",
+  deletion: {
+    title: 'Delete account',
+    erased: 'What we erase',
+    identity: 'Your name, number, email and contacts',
+    whereabouts: 'Your places, addresses, routes and shared links',
+    methods: 'Your cards and PayPal',
+    words: 'Your messages, comments and parcel recipients',
+    kept: 'What we keep',
+    receipts:
+      "Each trip's amount, date, distance and city, without your name, for accounting",
+    tripActive:
+      'You have a trip under way. You can delete your account once it ends.',
+    bookings_one: "We'll cancel your scheduled trip at no cost.",
+    bookings_other: "We'll cancel your {{count}} scheduled trips at no cost.",
+    owed: 'You have {{amount}} to pay. The debt stays tied to your number, and passes to any account that you open with it.',
+    action: 'Delete my account',
+    sure: 'Delete your account?',
+    sureHint: "This can't be undone.",
+    confirm: 'Delete for good',
+    keep: 'Keep my account',
+    done: 'Your account is deleted.',
+  },
+};

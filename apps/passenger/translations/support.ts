@@ -1,0 +1,91 @@
+// Writing to support.
+
+export const es = {
+  title: 'Soporte',
+  contact: 'Contactar a soporte',
+  write: 'Escribir a soporte',
+  empty: '¿En qué te ayudamos?',
+  emptyHint: 'Escríbenos y encontrarás nuestra respuesta aquí.',
+  topic: 'Tema',
+  pickTopic: 'Elige un tema',
+  topics: {
+    trip: 'Un viaje',
+    payment: 'Pagos y cobros',
+    lost_item: 'Objeto olvidado',
+    safety: 'Seguridad',
+    account: 'Mi cuenta',
+    other: 'Otro tema',
+  },
+  inDanger: 'Si estás en peligro ahora, llama al 911.',
+  trip: 'Viaje (opcional)',
+  pickTrip: 'Elegir un viaje',
+  dropTrip: 'Quitar el viaje',
+  olderTrips:
+    'Para uno más antiguo, ábrelo en Viajes y elige «Reportar un problema».',
+  message: 'Mensaje',
+  messagePrompt: 'Cuéntanos qué pasó',
+  send: 'Enviar',
+  sent: 'Recibimos tu mensaje.',
+  ticket: 'Caso {{number}}',
+  status: {
+    open: 'Abierto',
+    answered: 'Respondido',
+    closed: 'Cerrado',
+  },
+  next: {
+    open: 'Te responderemos aquí.',
+    answered: 'Si falta algo, respóndenos.',
+    closed: 'Si respondes, el caso se abre de nuevo.',
+  },
+  author: {
+    passenger: 'Tú',
+    operator: 'Soporte de Ohtli',
+  },
+  seeTrip: 'Ver el viaje',
+  reply: 'Tu respuesta',
+};
+
+export const en: typeof es = {
+  title: 'Support',
+  contact: 'Contact Support',
+  write: 'Write to support',
+  empty: 'How can we help?',
+  emptyHint: "Write to us, and you'll find our answer here.",
+  topic: 'Topic',
+  pickTopic: 'Choose a topic',
+  topics: {
+    trip: 'A trip',
+    payment: 'Payments',
+    lost_item: 'Lost item',
+    safety: 'Safety',
+    account: 'My account',
+    other: 'Something else',
+  },
+  inDanger: 'If you are in danger now, call 911.',
+  trip: 'Trip (optional)',
+  pickTrip: 'Choose a trip',
+  dropTrip: 'Remove the trip',
+  olderTrips:
+    'For an older one, open it in Trips and choose “Report a problem”.',
+  message: 'Message',
+  messagePrompt: 'Tell us what happened',
+  send: 'Send',
+  sent: 'We got your message.',
+  ticket: 'Ticket {{number}}',
+  status: {
+    open: 'Open',
+    answered: 'Answered',
+    closed: 'Closed',
+  },
+  next: {
+    open: "We'll answer you here.",
+    answered: 'If anything is missing, write back.',
+    closed: 'If you reply, the ticket opens again.',
+  },
+  author: {
+    passenger: 'You',
+    operator: 'Ohtli support',
+  },
+  seeTrip: 'See the trip',
+  reply: 'Your reply',
+};
