@@ -1,7 +1,4 @@
 // Gets a database ready for a dev server: created, migrated and with a map.
-import { mkdtemp, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 import {
   readSettings,
   storageSettings,
@@ -12,6 +9,7 @@ import { migrateDatabase } from '@ohtli/api/database/migrate';
 import { importMap, mapIdOf } from '@ohtli/api/maps/import/import-map';
 import { latestImport } from '@ohtli/api/maps/street-map';
 import { demoExtract } from '../demo/map';
+import { withExtractFile } from '../demo/map/extract-file';
 import { fitDemoCitiesToMap } from '../demo/seed';
 import { ensureDatabase } from './databases';
 
@@ -22,19 +20,20 @@ export async function prepareDatabase(
   const { DATABASE_URL, MAP_DIR } = readSettings(storageSettings, environment);
   await ensureDatabase(DATABASE_URL);
   const db = await openDatabase(DATABASE_URL);
-  const scratch = await mkdtemp(join(tmpdir(), 'ohtli-'));
+
+  async function useMap(file: string) {
+    const current = await latestImport(db, MAP_DIR);
+    if (current?.id === (await mapIdOf([file]))) return;
+    await importMap(db, MAP_DIR, [file], report, (tx) =>
+      fitDemoCitiesToMap(db, tx)
+    );
+  }
+
   try {
     await migrateDatabase(db);
-    const file = environment.MAP_FILE ?? join(scratch, 'demo.osm.pbf');
-    if (!environment.MAP_FILE) await writeFile(file, demoExtract());
-    const current = await latestImport(db, MAP_DIR);
-    if (current?.id !== (await mapIdOf([file]))) {
-      await importMap(db, MAP_DIR, [file], report, (tx) =>
-        fitDemoCitiesToMap(db, tx)
-      );
-    }
+    if (environment.MAP_FILE) await useMap(environment.MAP_FILE);
+    else await withExtractFile(demoExtract(), useMap);
   } finally {
     await db.close();
-    await rm(scratch, { recursive: true });
   }
 }
