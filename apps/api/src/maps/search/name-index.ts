@@ -1,17 +1,17 @@
 // Finds the places whose names best fit some words. It lives in memory.
-import { metresBetween, type LatLng, type Place } from '@ohtli/contract';
+import type { LatLng, Place } from '@ohtli/contract';
 import FlatQueue from 'flatqueue';
 import type { SearchablePlace } from '../../database/queries/places';
 import { sumOf } from '../../utils/lists';
 import { isTelling, weightOf } from '../words/lexicon';
 import type { Word } from '../words/words';
 import { NameTableBuilder, type NameTable } from './name-table';
+import { PlaceTable } from './place-table';
 import { LEAST_EXPLAINED, scoreOf, type Fit } from './ranking';
-import type { Meanings } from './vocabulary';
 
-type IndexedPlace = Omit<SearchablePlace, 'names' | 'kindWords' | 'address'>;
-
-export interface Match extends IndexedPlace, Fit {
+export interface Match extends LatLng, Fit {
+  id: number;
+  prominence: number;
   score: number;
   /** It accounts for every telling word. */
   isComplete: boolean;
@@ -26,7 +26,10 @@ export interface Wanted {
 }
 
 interface Term {
-  meanings: Meanings;
+  /** The words that it may mean. */
+  wordIds: number[];
+  /** To each word of the vocabulary. */
+  likeness: Float32Array;
   /** Its share of what she typed. */
   weight: number;
   isTelling: boolean;
@@ -39,77 +42,94 @@ const ENOUGH_CANDIDATES = 5000;
 
 export class NameIndex {
   private constructor(
-    private readonly places: IndexedPlace[],
+    private readonly places: PlaceTable,
     private readonly table: NameTable
   ) {}
 
-  /** Ids count up from 0. */
+  /** In order of id, from 0. */
   static async of(pages: AsyncIterable<SearchablePlace[]>): Promise<NameIndex> {
-    const places: IndexedPlace[] = [];
-    const builder = new NameTableBuilder();
+    const places = new PlaceTable();
+    const names = new NameTableBuilder();
     for await (const page of pages) {
       for (const place of page) {
-        const { id, kind, lat, lng, prominence, reachM } = place;
-        places[id] = { id, kind, lat, lng, prominence, reachM };
-        builder.add(place);
+        places.add(place);
+        names.add(place);
       }
     }
-    return new NameIndex(places, builder.build());
+    return new NameIndex(places, names.build());
   }
 
   /** Best first. */
-  matches(words: Word[], { count, near, kind, accepts }: Wanted): Match[] {
+  matches(words: Word[], wanted: Wanted): Match[] {
     const terms = this.termsOf(words);
-    const queue = new FlatQueue();
-    for (const names of this.candidatesFor(terms)) {
-      for (const name of names) {
-        const place = this.placeOf(name);
-        if (!place || (kind && place.kind !== kind)) continue;
-        const fit = this.fitOf(name, terms);
-        if (fit.explains < LEAST_EXPLAINED) continue;
-        const metres = near
-          ? Math.max(0, metresBetween(near, place) - place.reachM)
-          : 0;
-        queue.push(name, -scoreOf(fit, place.prominence, metres));
-      }
-    }
-
-    const best = new Map<IndexedPlace, Match>();
-    while (best.size < count && queue.length > 0) {
+    const queue = this.rank(terms, wanted);
+    const best = new Map<number, Match>();
+    while (best.size < wanted.count && queue.length > 0) {
       const score = -(queue.peekValue() ?? 0);
       const name = queue.pop() ?? 0;
-      const place = this.placeOf(name);
-      if (!place || best.has(place) || accepts?.(place) === false) continue;
-      best.set(place, { ...place, ...this.fitOf(name, terms), score });
+      const id = this.table.placeIds[name] ?? 0;
+      const point = this.places.pointOf(id);
+      if (best.has(id) || wanted.accepts?.(point) === false) continue;
+      const prominence = this.places.prominenceOf(id);
+      best.set(id, {
+        id,
+        score,
+        prominence,
+        ...point,
+        ...this.fitOf(name, terms),
+      });
     }
     return [...best.values()];
   }
 
-  private placeOf(name: number) {
-    return this.places[this.table.placeIds[name] ?? 0];
+  /** A heap of names, since only the first few are ever taken. */
+  private rank(terms: Term[], { near, kind }: Wanted): FlatQueue {
+    const { places, table } = this;
+    const metresTo = near ? places.rulerFrom(near) : () => 0;
+    const candidates = this.candidatesFor(terms);
+    const queue = new FlatQueue(
+      sumOf(candidates, ({ length }) => length),
+      Float64Array,
+      Int32Array
+    );
+    for (const names of candidates) {
+      for (const name of names) {
+        const id = table.placeIds[name] ?? 0;
+        if (kind && places.kindOf(id) !== kind) continue;
+        const fit = this.fitOf(name, terms);
+        if (fit.explains < LEAST_EXPLAINED) continue;
+        queue.push(name, -scoreOf(fit, places.prominenceOf(id), metresTo(id)));
+      }
+    }
+    return queue;
   }
 
   private termsOf(words: Word[]): Term[] {
-    const terms = words.map((word, index) => ({
-      meanings: this.table.vocabulary.meaningsOf(
-        word,
-        index === words.length - 1
-      ),
+    const { vocabulary } = this.table;
+    const weighed = words.map((word, index) => ({
+      word,
       weight: weightOf(word.meant) * LATER_WORD_WEIGHT ** index,
-      isTelling: isTelling(word.meant),
     }));
-    const total = sumOf(terms, ({ weight }) => weight);
-    return terms.map((term) => ({ ...term, weight: term.weight / total }));
+    const total = sumOf(weighed, ({ weight }) => weight);
+    return weighed.map(({ word, weight }) => {
+      const meanings = vocabulary.meaningsOf(word, word === words.at(-1));
+      const likeness = new Float32Array(vocabulary.size);
+      for (const [id, value] of meanings) likeness[id] = value;
+      return {
+        likeness,
+        wordIds: [...meanings.keys()],
+        weight: weight / total,
+        isTelling: isTelling(word.meant),
+      };
+    });
   }
 
   private candidatesFor(terms: Term[]): number[][] {
     const telling = terms.filter((term) => term.isTelling);
     let total = 0;
     return (telling.length > 0 ? telling : terms)
-      .map(({ meanings }) => {
-        const lists = [...meanings.keys()].map(
-          (id) => this.table.namesByWord[id] ?? []
-        );
+      .map(({ wordIds }) => {
+        const lists = wordIds.map((id) => this.table.namesByWord[id] ?? []);
         return { lists, size: sumOf(lists, ({ length }) => length) };
       })
       .sort((a, b) => a.size - b.size)
@@ -127,8 +147,7 @@ export class NameIndex {
       let likeness = 0;
       let share = 0;
       for (let at = starts[name] ?? 0; at < end; at += 1) {
-        const here =
-          (term.meanings.get(wordIds[at] ?? 0) ?? 0) * (trust[at] ?? 0);
+        const here = (term.likeness[wordIds[at] ?? 0] ?? 0) * (trust[at] ?? 0);
         if (here <= likeness) continue;
         likeness = here;
         share = shares[at] ?? 0;

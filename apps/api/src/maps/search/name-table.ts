@@ -1,5 +1,5 @@
-// Every name on the map as numbered words in flat arrays, so that a metropolis
-// takes a few megabytes and thousands of names are scored in a millisecond.
+// Every name on the map as numbered words in flat arrays, so that thousands
+// are scored in a millisecond.
 import type { SearchablePlace } from '../../database/queries/places';
 import { sumOf } from '../../utils/lists';
 import { FILLERS, weightOf } from '../words/lexicon';

@@ -8,7 +8,7 @@ import { isNumber, type Word } from '../words/words';
 import { closeWords } from './typos';
 
 /** Words by their place in the vocabulary, each with its likeness, up to 1. */
-export type Meanings = Map<number, number>;
+type Meanings = Map<number, number>;
 
 const LIKENESS = {
   sameSound: 0.92,
