@@ -18,6 +18,8 @@ export interface Whereabouts {
   neighbourhood: string | null;
 }
 
+type PlaceDetails = Whereabouts & Pick<Place, 'kind' | 'name'> & { id: number };
+
 type Spot = LatLng & Pick<Whereabouts, 'neighbourhood'>;
 
 interface Corner extends Spot {
@@ -60,15 +62,24 @@ const SEARCHABLE = `
   from places where map_id = $1 and id >= $2 order by id limit ${PAGE}`;
 
 const BY_ID = `
-  select id, name, street, near, neighbourhood from places
+  select id, kind, name, street, near, neighbourhood from places
   where map_id = $1 and id = any($2)`;
 
+// Where one street stops short of another, only it has a row for the corner.
 const CORNERS_BETWEEN = `
-  select street_id as "streetId", cross_id as "crossId", ${spotOf('corners')},
+  with on_first as (
+    select street_id, cross_id, spot, neighbourhood from corners
+    where map_id = $1 and street_id = any($2) and cross_id = any($3)
+  ), on_either as (
+    table on_first union all
+    select cross_id, street_id, spot, neighbourhood from corners
+    where map_id = $1 and street_id = any($3) and cross_id = any($2)
+      and (cross_id, street_id) not in (select street_id, cross_id from on_first)
+  )
+  select street_id as "streetId", cross_id as "crossId", ${spotOf('on_either')},
     street.name as "streetName", crossing.name as "crossName"
-  from corners
-  ${joinStreet('street', 'street_id')} ${joinStreet('crossing', 'cross_id')}
-  where corners.map_id = $1 and street_id = any($2) and cross_id = any($3)`;
+  from on_either
+  ${joinStreet('street', 'street_id')} ${joinStreet('crossing', 'cross_id')}`;
 
 const MARKS_ALONG = `
   select street_id as "streetId", number, null as "crossName", ${spotOf('houses')}
@@ -111,10 +122,7 @@ export class MapQueries {
   }
 
   async places(ids: number[]) {
-    const rows = await this.db.rows<Whereabouts & { id: number; name: string }>(
-      BY_ID,
-      [this.mapId, ids]
-    );
+    const rows = await this.db.rows<PlaceDetails>(BY_ID, [this.mapId, ids]);
     return new Map(rows.map((row) => [row.id, row]));
   }
 

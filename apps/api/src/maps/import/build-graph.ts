@@ -28,7 +28,7 @@ export async function buildGraph(files: string[], graphDir: string) {
     const inputs = files.map((file) => resolve(file));
     await promisify(execFile)(BUILD_TILES, ['-c', config, ...inputs]).catch(
       (error: Error & { stderr?: string }) => {
-        const reason = (error.stderr?.trim() || error.message)
+        const reason = (error.stderr?.trim() || error.message.trim())
           .split('\n')
           .at(-1);
         throw new SetupError(

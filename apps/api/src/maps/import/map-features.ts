@@ -1,6 +1,7 @@
 // Picks out of extracts, as they stream by, what tiles draw and search finds.
 import { metresBetween, type LatLng } from '@ohtli/contract';
 import { SetupError } from '../../errors/setup-error';
+import { leastBy } from '../../utils/lists';
 import {
   centreOf,
   isLine,
@@ -9,9 +10,15 @@ import {
   lengthM,
   type Line,
 } from './lines';
-import { leastBy } from '../../utils/lists';
 import { NodeTable } from './node-table';
-import { areaKind, isHouse, isPlace, roadClass, roadTags } from './osm-tags';
+import {
+  areaKind,
+  isHouse,
+  isPlace,
+  isStreet,
+  roadClass,
+  roadTags,
+} from './osm-tags';
 import {
   readExtract,
   type OsmRelation,
@@ -54,6 +61,7 @@ export class MapFeatures {
 
     report(`Reading ${file}`);
     const nodes = new NodeTable();
+    const roadsBefore = this.roads.length;
     for await (const block of readExtract(file, report)) {
       for (const element of block) {
         const { id, tags } = element;
@@ -76,6 +84,8 @@ export class MapFeatures {
       this.addShape(relation.tags ?? {}, outlines);
     }
     this.nodesByFile.set(file, nodes);
+    if (!this.roads.slice(roadsBefore).some(({ tags }) => isStreet(tags)))
+      throw new SetupError(`${file} has no streets for cars.`);
   }
 
   // The router would join streets of two cities at nodes that share an id.

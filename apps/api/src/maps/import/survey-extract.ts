@@ -1,6 +1,6 @@
-// A first pass over an extract: is it usable, and which outlines will it need?
+// A first pass over an extract: is it sound, and which outlines will it need?
 import { SetupError } from '../../errors/setup-error';
-import { areaKind, isPlace, isStreet } from './osm-tags';
+import { areaKind, isPlace } from './osm-tags';
 import { readExtract, type OsmRelation, type Report } from './read-extract';
 
 const ORDER = { node: 0, way: 1, relation: 2 };
@@ -15,7 +15,6 @@ export async function surveyExtract(
   report: Report
 ): Promise<OsmRelation[]> {
   const areas: OsmRelation[] = [];
-  let hasStreets = false;
   let [lastOrder, lastId] = [-1, 0];
   for await (const block of readExtract(file, report)) {
     for (const element of block) {
@@ -26,11 +25,9 @@ export async function surveyExtract(
         );
       }
       [lastOrder, lastId] = [order, element.id];
-      if (element.type === 'way') hasStreets ||= isStreet(element.tags ?? {});
       if (element.type === 'relation' && isWantedArea(element))
         areas.push(element);
     }
   }
-  if (!hasStreets) throw new SetupError(`${file} has no streets for cars.`);
   return areas;
 }

@@ -3,11 +3,11 @@ import type { LatLng, Place } from '@ohtli/contract';
 import FlatQueue from 'flatqueue';
 import type { SearchablePlace } from '../../database/queries/places';
 import { sumOf } from '../../utils/lists';
-import { isTelling, weightOf } from '../words/lexicon';
 import type { Word } from '../words/words';
 import { NameTableBuilder, type NameTable } from './name-table';
 import { PlaceTable } from './place-table';
 import { LEAST_EXPLAINED, scoreOf, type Fit } from './ranking';
+import { termsOf, type Term } from './terms';
 
 export interface Match extends LatLng, Fit {
   id: number;
@@ -25,18 +25,6 @@ export interface Wanted {
   accepts?: (place: LatLng) => boolean;
 }
 
-interface Term {
-  /** The words that it may mean. */
-  wordIds: number[];
-  /** To each word of the vocabulary. */
-  likeness: Float32Array;
-  /** Its share of what she typed. */
-  weight: number;
-  isTelling: boolean;
-}
-
-// People put the name first, and its whereabouts after.
-const LATER_WORD_WEIGHT = 0.9;
 // Beyond the rarest word, others bring up candidates only while they are few.
 const ENOUGH_CANDIDATES = 5000;
 
@@ -61,7 +49,7 @@ export class NameIndex {
 
   /** Best first. */
   matches(words: Word[], wanted: Wanted): Match[] {
-    const terms = this.termsOf(words);
+    const terms = termsOf(words, this.table.vocabulary);
     const queue = this.rank(terms, wanted);
     const best = new Map<number, Match>();
     while (best.size < wanted.count && queue.length > 0) {
@@ -104,26 +92,6 @@ export class NameIndex {
     return queue;
   }
 
-  private termsOf(words: Word[]): Term[] {
-    const { vocabulary } = this.table;
-    const weighed = words.map((word, index) => ({
-      word,
-      weight: weightOf(word.meant) * LATER_WORD_WEIGHT ** index,
-    }));
-    const total = sumOf(weighed, ({ weight }) => weight);
-    return weighed.map(({ word, weight }) => {
-      const meanings = vocabulary.meaningsOf(word, word === words.at(-1));
-      const likeness = new Float32Array(vocabulary.size);
-      for (const [id, value] of meanings) likeness[id] = value;
-      return {
-        likeness,
-        wordIds: [...meanings.keys()],
-        weight: weight / total,
-        isTelling: isTelling(word.meant),
-      };
-    });
-  }
-
   private candidatesFor(terms: Term[]): number[][] {
     const telling = terms.filter((term) => term.isTelling);
     let total = 0;
@@ -139,22 +107,28 @@ export class NameIndex {
       .flatMap(({ lists }) => lists);
   }
 
+  /** Each term takes the likest word of the name that no other has taken. */
   private fitOf(name: number, terms: Term[]) {
     const { starts, wordIds, trust, shares } = this.table;
     const end = starts[name + 1] ?? 0;
     const fit = { explains: 0, covered: 0, isComplete: true };
+    let takenBits = 0;
     for (const term of terms) {
       let likeness = 0;
-      let share = 0;
+      let likest = 0;
       for (let at = starts[name] ?? 0; at < end; at += 1) {
         const here = (term.likeness[wordIds[at] ?? 0] ?? 0) * (trust[at] ?? 0);
-        if (here <= likeness) continue;
+        if (here <= likeness || takenBits & (1 << (at % 32))) continue;
         likeness = here;
-        share = shares[at] ?? 0;
+        likest = at;
       }
-      fit.explains += term.weight * likeness;
-      fit.covered = Math.min(1, fit.covered + share);
-      if (likeness === 0 && term.isTelling) fit.isComplete = false;
+      if (likeness > 0) {
+        takenBits |= 1 << (likest % 32);
+        fit.explains += term.weight * likeness;
+        fit.covered += shares[likest] ?? 0;
+      } else if (term.isTelling) {
+        fit.isComplete = false;
+      }
     }
     return fit;
   }

@@ -2,18 +2,18 @@
 // house, and lets the results compete.
 import { metresBetween, type LatLng } from '@ohtli/contract';
 import type { MapQueries } from '../../database/queries/places';
-import { readWords, type Word } from '../words/words';
+import type { Word } from '../words/words';
 import { findCorners } from './find-corners';
 import { findHouses } from './find-houses';
 import type { Described, Found, Search } from './found';
 import { NameIndex, type Match } from './name-index';
-import { shortlist } from './ranking';
+import { areaBonus, shortlist } from './ranking';
 import {
   cornerReadings,
   houseReadings,
   unmarkedCornerReadings,
 } from './readings';
-import { CONNECTORS, splitAddress } from './split-address';
+import { CONNECTORS, firstWords, splitAddress } from './split-address';
 
 /** Results come only from these. */
 export interface Cities {
@@ -22,8 +22,7 @@ export interface Cities {
 }
 
 const SUGGESTIONS = 8;
-const MOST_WORDS = 12;
-const MOST_AREAS = 4;
+const MOST_AREAS = 6;
 const SURE_OF_AREA = 0.85;
 const ONE_CORNER_M = 80;
 
@@ -70,6 +69,18 @@ const isSame = (a: Found, b: Found) =>
   (a.name === b.name || a.kind === 'corner') &&
   metresBetween(a, b) < ONE_CORNER_M;
 
+function bestOf(found: Found[], area?: LatLng): Found[] {
+  const scored = found.map((place) => ({
+    ...place,
+    score: place.score + (area ? areaBonus(metresBetween(area, place)) : 0),
+  }));
+  return shortlist(scored)
+    .filter(
+      (place, at, all) => all.findIndex((other) => isSame(place, other)) === at
+    )
+    .slice(0, SUGGESTIONS);
+}
+
 export class PlaceSearch {
   private constructor(
     private readonly index: NameIndex,
@@ -88,54 +99,44 @@ export class PlaceSearch {
     cities: Cities,
     near?: LatLng
   ): Promise<Described[]> {
-    const address = splitAddress(text, cities.names);
-    const parts = address.parts.map((words) => words.slice(0, MOST_WORDS));
+    const { city, parts } = splitAddress(text, cities.names);
     const [head, ...rest] = parts;
     if (!head) return [];
-
-    const { index, queries } = this;
-    const anywhere: Search = {
-      index,
-      queries,
-      near,
-      accepts: (point) => cities.nameAt(point) !== undefined,
-    };
-    const inCity: Search = address.city
-      ? {
-          ...anywhere,
-          accepts: (point) => cities.nameAt(point) === address.city,
-        }
-      : anywhere;
-    const area = areaIn(inCity, rest);
-    const search = { ...inCity, near: area ?? near };
-
-    const named = index.matches(head, { ...search, count: SUGGESTIONS });
-    if (address.city ?? rest[0]) {
-      // It may all be one name, as Farmacia Guadalajara is in any city.
-      const whole = readWords(text).slice(0, MOST_WORDS);
-      named.push(...index.matches(whole, { ...anywhere, count: SUGGESTIONS }));
-    }
-
     // A building's name may come before its street.
-    const streetParts = parts.slice(0, 2);
-    const corners = streetParts.flatMap(cornerReadings);
+    const corners = parts.slice(0, 2).flatMap(cornerReadings);
+    const houses = parts.slice(0, 2).flatMap(houseReadings);
+
+    const inCity = this.searchIn(cities, near, city);
+    const area = areaIn(inCity, [
+      ...houses.map((house) => house.rest),
+      ...rest,
+    ]);
+    const search = { ...inCity, near: area ?? near };
     const clues = { area, crossWords: wordsAfterConnector(parts.flat()) };
+
+    const named = this.index.matches(head, { ...search, count: SUGGESTIONS });
+    if (city ?? rest[0]) {
+      // It may all be one name, as Farmacia Guadalajara is in any city.
+      const anywhere = { ...this.searchIn(cities, near), count: SUGGESTIONS };
+      named.push(...this.index.matches(firstWords(text), anywhere));
+    }
     const isUnderstood =
       corners.length > 0 || named.some(({ isComplete }) => isComplete);
+
     const found = await Promise.all([
       describe(search, named),
       ...corners.map((reading) => findCorners(search, reading)),
-      ...streetParts
-        .flatMap(houseReadings)
-        .map((reading) => findHouses(search, reading, clues)),
+      ...houses.map((reading) => findHouses(search, reading, clues)),
       isUnderstood ? [] : unmarkedCorners(search, head),
     ]);
+    return bestOf(found.flat(), area);
+  }
 
-    return shortlist(found.flat())
-      .filter(
-        (place, at, all) =>
-          all.findIndex((other) => isSame(place, other)) === at
-      )
-      .slice(0, SUGGESTIONS);
+  private searchIn(cities: Cities, near?: LatLng, only?: string): Search {
+    const accepts = (point: LatLng) => {
+      const city = cities.nameAt(point);
+      return city !== undefined && city === (only ?? city);
+    };
+    return { index: this.index, queries: this.queries, near, accepts };
   }
 }

@@ -25,6 +25,9 @@ export const scoreOf = (
   PROMINENCE * prominence +
   nearness(metres);
 
+/** Added for lying in or by the colonia or postcode that she gave. */
+export const areaBonus = (metres: number) => 0.3 * pull(metres, 1500);
+
 /** A result that explains less than this is noise. */
 export const LEAST_EXPLAINED = 0.35;
 const BEHIND_THE_BEST = 0.3;

@@ -11,6 +11,8 @@ export interface HouseReading {
   number?: number;
   /** As a driver should read it: "101-B". */
   label: string;
+  /** What follows the number. It may be a colonia. */
+  rest: Word[];
 }
 
 const MOST_READINGS = 4;
@@ -45,7 +47,7 @@ const DOOR_NUMBER = /^(\d{1,5})\b(?! de\b)(?: (bis|[a-df-h]|e$)\b)?/;
 
 function numberStarting(
   words: Word[]
-): Omit<HouseReading, 'street'> | undefined {
+): Pick<HouseReading, 'number' | 'label'> | undefined {
   const text = words.map(({ meant }) => meant).join(' ');
   const [, block, lot] = BLOCK_AND_LOT.exec(text) ?? [];
   if (block) return { label: `Mz. ${block}${lot ? ` Lt. ${lot}` : ''}` };
@@ -63,6 +65,7 @@ export const houseReadings = (words: Word[]): HouseReading[] =>
       // Visitors put the number first.
       const leads = index === 0 && isNumber(written);
       const street = leads ? words.slice(1) : words.slice(0, index);
-      return house && namesAStreet(street) ? { ...house, street } : [];
+      const rest = leads ? [] : words.slice(index + 1);
+      return house && namesAStreet(street) ? { ...house, street, rest } : [];
     })
     .slice(0, MOST_READINGS);

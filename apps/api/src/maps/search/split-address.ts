@@ -44,6 +44,9 @@ const AREA_WORDS = new Set([
 const canEndPart = ({ meant }: Word) =>
   !FILLERS.has(meant) && !STREET_TYPES.has(meant) && !CONNECTORS.has(meant);
 
+/** No name needs more, and each one costs time. */
+export const firstWords = (text: string) => readWords(text).slice(0, 12);
+
 export function splitAddress(text: string, cityNames: string[]): SplitAddress {
   const cities = cityNames.map((name) => ({ name, words: wordsOf(name) }));
   const tidy = REWRITES.reduce(
@@ -52,7 +55,7 @@ export function splitAddress(text: string, cityNames: string[]): SplitAddress {
   );
   const address: SplitAddress = { parts: [] };
 
-  for (const words of tidy.split(/[,;\n]/).map(readWords)) {
+  for (const words of tidy.split(/[,;\n]/).map(firstWords)) {
     let part: Word[] = [];
     for (const [index, word] of words.entries()) {
       const before = words[index - 1];

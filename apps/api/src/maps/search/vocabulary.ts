@@ -56,6 +56,24 @@ export class Vocabulary {
     return meanings;
   }
 
+  /** Two words for one that means nothing, if she missed the space bar. */
+  separated(word: Word, isLast: boolean): Word[] {
+    const { written } = word;
+    if (isNumber(word.meant) || this.meaningsOf(word, isLast).size > 0)
+      return [word];
+    for (const strayLetters of [0, 1]) {
+      for (let cut = 2; cut + strayLetters <= written.length - 3; cut += 1) {
+        const halves = [
+          written.slice(0, cut),
+          written.slice(cut + strayLetters),
+        ];
+        if (halves.every((half) => this.idOf(half) !== NONE))
+          return halves.map((half) => ({ written: half, meant: half }));
+      }
+    }
+    return [word];
+  }
+
   private lookUp({ written, meant }: Word, isLast: boolean): Meanings {
     const meanings: Meanings = new Map();
     const offer = (id: number, likeness: number) => {

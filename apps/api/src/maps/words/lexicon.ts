@@ -33,6 +33,10 @@ export const STREET_TYPES = new Set(
   list('calle avenida calzada boulevard paseo')
 );
 
+export const NUMBERED_STREETS = new Set(
+  list('calle avenida eje retorno andador norte sur oriente poniente')
+);
+
 /** Often left out, though they can tell two streets apart. */
 const QUALIFIERS = new Set(
   list(`
