@@ -1,5 +1,4 @@
 // The real backend and feed, and a browser's version of each phone service.
-import type { AppServices } from '@ohtli/passenger/services';
 import { httpBackend } from '@ohtli/passenger/services/phone/http-backend';
 import { inAppBrowser } from '@ohtli/passenger/services/phone/in-app-browser';
 import { socketFeed } from '@ohtli/passenger/services/phone/socket-feed';
@@ -8,6 +7,7 @@ import type { MapScene } from '@ohtli/theme';
 import { WebMap } from '@ohtli/web-map';
 import { consoleCrashes } from '../stand-ins/app/console-crashes';
 import { BrowserWhenPicker } from './BrowserWhenPicker';
+import { withInAppNotices } from '../stand-ins/app/in-app-notices';
 import { chooseLocation, whereabouts } from './location-choice';
 import { SERVER_URL } from './server-url';
 import { showSystemSheet } from './system-sheet';
@@ -16,7 +16,7 @@ function BrowserMap(scene: MapScene) {
   return <WebMap {...scene} serverUrl={SERVER_URL} scheme={useScheme()} />;
 }
 
-export const browserServices: AppServices = {
+export const browserServices = withInAppNotices({
   backend: httpBackend(SERVER_URL),
   ...whereabouts(socketFeed(SERVER_URL)),
   MapView: BrowserMap,
@@ -39,9 +39,12 @@ export const browserServices: AppServices = {
         chooseLocation('roma');
       }
     },
+    async share(message) {
+      void showSystemSheet('A phone would share', message);
+    },
     async open(url) {
       void showSystemSheet('A phone would open', decodeURIComponent(url));
     },
   },
   crashes: consoleCrashes,
-};
+});

@@ -66,7 +66,7 @@ export async function newDriver(
     id: randomUUID(),
     name: 'Rocío Hernández',
     phone,
-    photoUrl: `${server.url}/dev/portraits/00000000-0000-4000-8000-000000000000.svg`,
+    photoUrl: `${server.environment.PUBLIC_URL}/dev/portraits/00000000-0000-4000-8000-000000000000.svg`,
     rating: 4.9,
     vehicleMake: 'Nissan Versa',
     vehicleColor: 'gris',

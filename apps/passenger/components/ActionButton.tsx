@@ -9,6 +9,7 @@ const LOOKS = {
   primary: { ground: 'bg-action', tone: 'on-action' },
   secondary: { ground: 'bg-well', tone: 'ink' },
   danger: { ground: 'bg-danger-tint', tone: 'danger' },
+  alarm: { ground: 'bg-danger', tone: 'on-action' },
   link: { ground: '', tone: 'action' },
 } as const;
 

@@ -7,6 +7,7 @@ import { Page } from '../layout/Page';
 import { CodeScreen } from '../screens/CodeScreen';
 import { ProfileSetupScreen } from '../screens/ProfileSetupScreen';
 import { WelcomeScreen } from '../screens/WelcomeScreen';
+import { SafetyWatch } from '../sections/safety/SafetyWatch';
 import { useRideBookmark } from '../store/ride';
 import { useSession, useToken } from '../store/session';
 import { useColours, useScheme } from '../themes/useColours';
@@ -39,7 +40,14 @@ function HerScreens() {
       </Page>
     );
   }
-  if (profile.data.name) return <SignedInScreens />;
+  if (profile.data.name) {
+    return (
+      <>
+        <SignedInScreens />
+        <SafetyWatch />
+      </>
+    );
+  }
   return (
     <Stack.Navigator screenOptions={STACK_OPTIONS}>
       <Stack.Screen name="ProfileSetup" component={ProfileSetupScreen} />

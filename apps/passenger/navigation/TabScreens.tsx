@@ -10,6 +10,7 @@ import { useKeptHistory } from '../hooks/useKeptHistory';
 import { useLiveTrips } from '../hooks/useLiveTrips';
 import { useLocating } from '../hooks/useLocating';
 import { AccountScreen } from '../screens/AccountScreen';
+import { usePushNotices } from '../hooks/usePushNotices';
 import { HomeMapScreen } from '../screens/HomeMapScreen';
 import { TripsScreen } from '../screens/TripsScreen';
 import { useColours } from '../themes/useColours';
@@ -35,6 +36,7 @@ export function TabScreens() {
   useLocating();
   useKeptHistory();
   useLiveTrips();
+  usePushNotices();
   useLanguageOnServer();
   // So that Ride options waits for its fares alone.
   usePrefetchQuery(payMethodsQuery);

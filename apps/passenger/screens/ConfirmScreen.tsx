@@ -13,6 +13,7 @@ import { RequestFailure } from '../sections/confirm/RequestFailure';
 import { RideSummary } from '../sections/confirm/RideSummary';
 import { SafetyNotice } from '../sections/confirm/SafetyNotice';
 import { MusicChoice } from '../sections/profile/MusicChoice';
+import { PinChoice } from '../sections/safety/PinChoice';
 import { useIsOffline } from '../store/connection';
 import type { ScreenProps } from '../types/routes';
 import { isParcel, wordingFor } from '../utils/labels';
@@ -57,6 +58,7 @@ export function ConfirmScreen({ route }: ScreenProps<'Confirm'>) {
     >
       <RideSummary quote={quote} method={method} parcel={parcel} />
       <SafetyNotice city={city} />
+      {!isParcel(quote) && <PinChoice />}
       {!isParcel(quote) && (
         <MusicChoice
           title={t('ride.music')}

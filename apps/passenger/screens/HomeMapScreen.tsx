@@ -8,6 +8,7 @@ import { HomeControls } from '../sections/home/HomeControls';
 import { LiveTripCards } from '../sections/home/LiveTripCards';
 import { NeighbourhoodMap } from '../sections/home/NeighbourhoodMap';
 import { RideStarter } from '../sections/home/RideStarter';
+import { UnfinishedSafety } from '../sections/safety/UnfinishedSafety';
 
 export function HomeMapScreen() {
   const { t } = useTranslation();
@@ -19,6 +20,7 @@ export function HomeMapScreen() {
     >
       <Greeting />
       <OfflineNotice text={t('home.offline')} />
+      <UnfinishedSafety />
       <LiveTripCards />
       <RideStarter />
     </MapPage>

@@ -9,6 +9,9 @@ import { useScreens } from '../hooks/useScreens';
 import { useTrip } from '../hooks/useTrip';
 import { Page } from '../layout/Page';
 import { TripDue } from '../sections/payments/TripMoney';
+import { AlertBanner } from '../sections/safety/AlertStatus';
+import { HelpLink } from '../sections/safety/HelpLink';
+import { SafeArrival } from '../sections/safety/SafeArrival';
 import { CompletedSummary } from '../sections/trip/CompletedSummary';
 import { RatingFields } from '../sections/trip/RatingFields';
 import type { ScreenProps } from '../types/routes';
@@ -37,9 +40,12 @@ export function TripCompleteScreen({ route }: ScreenProps<'TripComplete'>) {
       >
         {(trip) => (
           <>
+            <AlertBanner trip={trip} />
+            <SafeArrival trip={trip} />
             <CompletedSummary trip={trip} />
             <TripDue trip={trip} />
             <RatingFields trip={trip} form={form} />
+            <HelpLink trip={trip} />
           </>
         )}
       </Loaded>

@@ -10,6 +10,8 @@ export interface SystemApps {
   openSettings(): Promise<void>;
   /** Hands an address, such as `tel:911`, to the app that opens it. */
   open(url: string): Promise<void>;
+  /** Opens the share sheet. */
+  share(message: string): Promise<void>;
 }
 
 export interface CrashReporter {

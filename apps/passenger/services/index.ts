@@ -11,6 +11,7 @@ import type {
 import type { LiveFeed } from './live-feed';
 import type { Locator } from './locator';
 import type { WhenPickerProps } from './when-picker';
+import type { PushNotifier } from './push-notifier';
 
 export interface AppServices {
   backend: Backend;
@@ -22,4 +23,5 @@ export interface AppServices {
   system: SystemApps;
   browser: InAppBrowser;
   crashes: CrashReporter;
+  push?: PushNotifier;
 }

@@ -56,6 +56,9 @@ export type Routes = AccountRoutes & {
   Trip: { tripId: string };
   TripComplete: { tripId: string };
   PaymentMethods: undefined;
+  ShareTrip: { tripId: string };
+  Emergency: { tripId: string };
+  Safety: undefined;
 };
 
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<

@@ -11,15 +11,14 @@ const HEADLINES: Record<AlertKind, string> = {
 
 export function alertNotice(
   kind: AlertKind,
-  trip: { id: string; driver: DriverPublic | null },
-  consoleUrl: string
+  driver: DriverPublic | null,
+  tripUrl: string
 ) {
   const subject = `Ohtli. ${HEADLINES[kind]}`;
   const lines = [
     `${subject}.`,
-    trip.driver && `${vehicleText(trip.driver).es}.`,
-    `Viaje ${trip.id}`,
-    consoleUrl,
+    driver && `${vehicleText(driver).es}.`,
+    tripUrl,
   ];
   return { subject, text: lines.filter(Boolean).join('\n') };
 }

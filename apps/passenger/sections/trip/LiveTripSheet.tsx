@@ -1,8 +1,10 @@
 // Once she has a driver: who is coming, how soon, and what she can do.
 import type { Trip } from '@ohtli/contract';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { ActionTile } from '../../components/ActionTile';
+import { AlertBanner } from '../safety/AlertStatus';
+import { BoardingPin } from '../safety/BoardingPin';
+import { SafetyTiles } from '../safety/SafetyTiles';
 import { DriverRow } from './DriverRow';
 import { FareLine } from './FareLine';
 import { TripProgress } from './TripProgress';
@@ -19,7 +21,9 @@ export function LiveTripSheet({
     <>
       <TripProgress trip={trip} />
       <DriverRow trip={trip} />
-      <View className="flex-row gap-2">
+      <BoardingPin trip={trip} />
+      <AlertBanner trip={trip} />
+      <SafetyTiles tripId={trip.id}>
         {trip.status !== 'in_progress' && (
           <ActionTile
             icon="close"
@@ -27,7 +31,7 @@ export function LiveTripSheet({
             onPress={onCancel}
           />
         )}
-      </View>
+      </SafetyTiles>
       <FareLine trip={trip} />
     </>
   );

@@ -1,7 +1,7 @@
 // The real services. Crashlytics is apart, since it needs a native build.
 import { createURL } from 'expo-linking';
 import * as SecureStore from 'expo-secure-store';
-import { Linking } from 'react-native';
+import { Linking, Share } from 'react-native';
 import type { AppServices } from '..';
 import { deviceLocator } from './device-locator';
 import { httpBackend } from './http-backend';
@@ -28,5 +28,6 @@ export const phoneServices = (
     openSettings: () => Linking.openSettings(),
     // Not `canOpenURL` first: it denies `tel:` on Android 11 and later.
     open: (url) => Linking.openURL(url),
+    share: async (message) => void (await Share.share({ message })),
   },
 });

@@ -36,3 +36,7 @@ export const pointBetween = (a: LatLng, b: LatLng, share: number): LatLng => ({
   lat: a.lat + (b.lat - a.lat) * share,
   lng: a.lng + (b.lng - a.lng) * share,
 });
+
+/** `19.41840, -99.16010`, to read out or paste into any map. */
+export const coordinatesText = ({ lat, lng }: LatLng): string =>
+  `${lat.toFixed(5)}, ${lng.toFixed(5)}`;

@@ -28,6 +28,7 @@ export const shareLinkSchema = z.object({
     'emergency',
     'recipient',
   ]),
+  contactId: idField.nullable(),
   sentTo: z.string().nullable(),
   createdAt: instantField,
   openedAt: instantField.nullable(),

@@ -12,7 +12,11 @@ import { reviseTrip } from '../trips/locked-trip';
 async function noticeOf({ db, settings }: Context, alertId: string) {
   const alert = found(await db.safetyAlerts.findByPk(alertId));
   const trip = found(await db.trips.findByPk(alert.tripId));
-  return alertNotice(alert.kind, trip, `${settings.PUBLIC_URL}/console/`);
+  return alertNotice(
+    alert.kind,
+    trip.driver,
+    `${settings.PUBLIC_URL}/console/trips/${trip.id}`
+  );
 }
 
 export const alertTextJob: Job<{ alertId: string }> = {

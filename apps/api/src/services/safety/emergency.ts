@@ -9,6 +9,7 @@ import { textLink } from '../sharing/texted-links';
 import { reviseTrip, withLockedTrip } from '../trips/locked-trip';
 import { tripOf } from '../trips/views';
 import { raiseAlert } from './alerts';
+import { NO_CHECK_IN } from './check-ins';
 
 export async function declareEmergency(
   ctx: Context,
@@ -22,6 +23,8 @@ export async function declareEmergency(
     if (!(await raiseAlert(ctx, trip, { kind: 'emergency', id: alertId }, tx)))
       return;
 
+    // Asking for help answers a check-in.
+    await trip.update(NO_CHECK_IN, { transaction: tx });
     // She may have texted the link kept on her phone, so now she can revoke it.
     await ctx.db.shareLinks.update(
       { origin: 'app' },

@@ -1,5 +1,10 @@
 // What a dispatcher will ask for: plate, vehicle and last street.
-import type { LastStreet, LatLng, SharedTrip } from '@ohtli/contract';
+import {
+  coordinatesText,
+  type LastStreet,
+  type LatLng,
+  type SharedTrip,
+} from '@ohtli/contract';
 import { useEffect, useState } from 'react';
 import { useServerTime } from '../../hooks/useServerTime';
 import { fetchLastStreet } from './link';
@@ -22,8 +27,7 @@ function useLastStreet() {
   return last;
 }
 
-const coordinates = (spot: LatLng | null) =>
-  spot && `${spot.lat.toFixed(5)}, ${spot.lng.toFixed(5)}`;
+const coordinates = (spot: LatLng | null) => spot && coordinatesText(spot);
 
 export function DetailsFor911({ trip }: { trip: SharedTrip }) {
   const { driver, position, passengerPosition } = trip;
