@@ -1,13 +1,13 @@
 // Stands in for a push vendor: news from the live feed becomes an in-app notice.
 import type { Trip, TripStatus } from '@ohtli/contract';
 import type { AppServices } from '@ohtli/passenger/services';
-import type { PushMessage } from '@ohtli/passenger/services/push-notifier';
+import type { TappedNotice } from '@ohtli/passenger/services/push-notifier';
 import { useRideBookmark } from '@ohtli/passenger/store/ride';
 import { statusName } from '@ohtli/passenger/utils/labels';
 import { toastLeading } from '@ohtli/passenger/utils/toast';
 
 export function withInAppNotices(services: AppServices): AppServices {
-  const listeners = new Set<(message: PushMessage) => void>();
+  const listeners = new Set<(message: TappedNotice) => void>();
   const statuses = new Map<string, TripStatus>();
   let registered = false;
 
