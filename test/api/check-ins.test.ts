@@ -129,11 +129,15 @@ test("the driver's arrival and a question go by SMS only when she has no socket"
   await feed.heard('trip', ({ trip }) => trip.checkIn === 'watcher');
   assert.equal(await textsLike(ride, /./), 0);
 
+  // She may never have seen the question, so it is texted, but only once.
   feed.socket.close();
+  await eventually(() => textsLike(ride, /Is everything OK/));
+  (await follow(ride)).socket.close();
   await eventually(async () => !(await isFollowed(server.ctx.db, id)));
+  assert.equal(await textsLike(ride, /Is everything OK/), 1);
   await server.advance(120);
   await watch('askIfAllIsWell');
-  assert.equal(await textsLike(ride, /Is everything OK/), 1);
+  assert.equal(await textsLike(ride, /Is everything OK/), 2);
 
   const unfollowed = await rideAt(server, 'driver_arrived');
   assert.equal(await textsLike(unfollowed, /Rocío has arrived.*A12-BCD/), 1);

@@ -8,8 +8,10 @@ import {
   keepFollowers,
   RENEW_FOLLOWERS_S,
   type Follower,
+  type LeftAsking,
 } from '../database/queries/followers';
 import type { Context } from '../services/context';
+import { textQuestion } from '../services/safety/passenger-texts';
 import type { Peer } from './peer';
 
 export class Presence {
@@ -23,7 +25,9 @@ export class Presence {
       for (const trips of this.byPeer.values())
         trips.forEach((follower) => this.came.add(follower));
       this.save();
-      return this.inTurn(() => dropStaleFollowers(ctx.db));
+      return this.inTurn(async () =>
+        this.textInstead(await dropStaleFollowers(ctx.db))
+      );
     });
   }
 
@@ -50,6 +54,12 @@ export class Presence {
     this.save();
   }
 
+  /** The socket may have been dead already when she was asked. */
+  private async textInstead(trips: LeftAsking[]): Promise<void> {
+    for (const trip of trips)
+      await this.ctx.db.transaction((tx) => textQuestion(this.ctx, trip, tx));
+  }
+
   private save(): void {
     const { background, db } = this.ctx;
     background.run('Saving presence', () =>
@@ -57,7 +67,8 @@ export class Presence {
         const [came, left] = [[...this.came], this.left.splice(0)];
         this.came.clear();
         if (came.length > 0) await keepFollowers(db, came);
-        if (left.length > 0) await dropFollowers(db, left);
+        if (left.length > 0)
+          await this.textInstead(await dropFollowers(db, left));
       })
     );
   }

@@ -1,5 +1,6 @@
 // Which trips a passenger is following on a live socket, on any server. These
 // times are the database's own: they measure a connection, not a rule.
+import type { CheckInReason } from '@ohtli/contract';
 import type { Db } from '../connection';
 
 export const RENEW_FOLLOWERS_S = 10;
@@ -21,13 +22,22 @@ export async function keepFollowers(db: Db, followers: Follower[]) {
   );
 }
 
-export async function dropFollowers(db: Db, ids: string[]) {
-  await db.rows('delete from trip_followers where id = any($1)', [ids]);
+/** A trip that lost a follower while she had a question to answer. */
+export interface LeftAsking {
+  id: string;
+  checkIn: CheckInReason;
 }
 
-export async function dropStaleFollowers(db: Db) {
-  await db.rows(`delete from trip_followers where not (${FRESH})`);
-}
+const dropping = (condition: string) => `
+  with dropped as (delete from trip_followers where ${condition} returning trip_id)
+  select id, check_in as "checkIn" from trips
+  where id in (select trip_id from dropped) and check_in is not null`;
+
+export const dropFollowers = (db: Db, ids: string[]) =>
+  db.rows<LeftAsking>(dropping('id = any($1)'), [ids]);
+
+export const dropStaleFollowers = (db: Db) =>
+  db.rows<LeftAsking>(dropping(`not (${FRESH})`));
 
 export async function isFollowed(db: Db, tripId: string) {
   const rows = await db.rows(

@@ -3,12 +3,11 @@ import { addSeconds, WAITS, type CheckInReason } from '@ohtli/contract';
 import type { Tx } from '../../database/connection';
 import type { TripRecord } from '../../database/models/trips';
 import type { Context } from '../context';
-import { enqueue } from '../job';
 import { tripDeadline } from '../trips/deadline';
 import { reviseTrip, withLockedTrip } from '../trips/locked-trip';
 import { tripOf } from '../trips/views';
 import { raiseAlert } from './alerts';
-import { checkInJob, watcherQuestionJob } from './passenger-texts';
+import { textQuestion } from './passenger-texts';
 
 export const NO_CHECK_IN = {
   checkIn: null,
@@ -26,13 +25,10 @@ export async function askIfWell(
   // Asking again must not put off the operator's alert.
   if (trip.checkInDueAt) return;
   const checkInAt = ctx.clock.now();
-  const byWatcher = checkIn === 'watcher';
-  const checkInDueAt = byWatcher
-    ? null
-    : addSeconds(checkInAt, WAITS.checkInAnswer);
+  const checkInDueAt =
+    checkIn === 'watcher' ? null : addSeconds(checkInAt, WAITS.checkInAnswer);
   await reviseTrip(ctx, trip, { checkIn, checkInAt, checkInDueAt }, tx);
-  const job = byWatcher ? watcherQuestionJob : checkInJob;
-  await enqueue(ctx, job, { tripId: trip.id }, tx);
+  await textQuestion(ctx, trip, tx);
 }
 
 export async function sayAllIsWell(ctx: Context, userId: string, id: string) {

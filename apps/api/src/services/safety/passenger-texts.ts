@@ -1,5 +1,6 @@
 // Safety news that reaches her by SMS, since there is no push vendor.
-import type { Bilingual } from '@ohtli/contract';
+import { DAY_S, type Bilingual } from '@ohtli/contract';
+import type { Tx } from '../../database/connection';
 import type { Lane } from '../../database/job-queue';
 import type { TripRow } from '../../database/models/trips';
 import { isFollowed } from '../../database/queries/followers';
@@ -10,8 +11,9 @@ import {
   driverArrivedText,
 } from '../../i18n/safety-texts';
 import { textQuotas, urgentTextQuotas } from '../accounts/text-quotas';
+import type { Context } from '../context';
 import { enqueue, type Job } from '../job';
-import { fitsQuotas, returnQuotas } from '../quotas';
+import { fitsQuotas, returnQuotas, type Quota } from '../quotas';
 import type { Consequence } from '../trips/consequence';
 
 interface News {
@@ -21,6 +23,8 @@ interface News {
   words(trip: TripRow): Bilingual | null;
   /** Otherwise an app that follows the trip live shows it, and no text is sent. */
   evenIfFollowed?: true;
+  /** A limit of its own, beside her caps. */
+  limit?(trip: TripRow): Quota;
 }
 
 const newsJob = (news: News): Job<{ tripId: string }> => ({
@@ -37,6 +41,7 @@ const newsJob = (news: News): Job<{ tripId: string }> => ({
     const quotas = urgent
       ? urgentTextQuotas(phone, 'check-in')
       : textQuotas(phone, phone);
+    if (news.limit) quotas.push(news.limit(trip));
     if (!(await fitsQuotas(ctx, quotas))) return;
     try {
       await ctx.sms.send({ to: phone, text: words[language] }, { urgent });
@@ -54,19 +59,37 @@ export const driverArrivedJob = newsJob({
     status === 'driver_arrived' && driver ? driverArrivedText(driver) : null,
 });
 
-const question = ({ checkIn }: TripRow) => checkIn && CHECK_IN_TEXTS[checkIn];
+const question: Pick<News, 'words' | 'limit'> = {
+  words: ({ checkIn }) => checkIn && CHECK_IN_TEXTS[checkIn],
+  // Once, however often her connection comes and goes.
+  limit: ({ id, checkInAt }) => ({
+    key: `texted ${id} ${checkInAt?.getTime()}`,
+    limit: 1,
+    windowS: DAY_S,
+    refusal: 'too_many_texts',
+  }),
+};
 
 export const watcherQuestionJob = newsJob({
+  ...question,
   name: 'watcher-question',
   lane: 'texts',
-  words: question,
 });
 
 export const checkInJob = newsJob({
+  ...question,
   name: 'check-in',
   lane: 'urgent',
-  words: question,
 });
+
+export function textQuestion(
+  ctx: Context,
+  trip: Pick<TripRow, 'id' | 'checkIn'>,
+  tx: Tx
+) {
+  const job = trip.checkIn === 'watcher' ? watcherQuestionJob : checkInJob;
+  return enqueue(ctx, job, { tripId: trip.id }, tx);
+}
 
 export const arrivalReminderJob = newsJob({
   name: 'arrival-reminder',
