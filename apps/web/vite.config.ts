@@ -13,5 +13,9 @@ export default defineConfig({
   root,
   plugins: [react(), sizeBudget({ page: 'trip', gzippedBytes: 170_000 })],
   css: { postcss: { plugins: [tailwind(join(root, 'tailwind.config.ts'))] } },
-  build: { rolldownOptions: { input: pages.map((page) => join(root, page)) } },
+  build: {
+    // Leaflet's styles would otherwise carry images that no page shows.
+    assetsInlineLimit: 0,
+    rolldownOptions: { input: pages.map((page) => join(root, page)) },
+  },
 });

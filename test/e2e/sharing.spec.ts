@@ -1,6 +1,6 @@
 import { SPOTS } from '../../dev/demo/spots';
 import { newPassenger } from '../support/people';
-import { addContact, textsTo } from '../support/safety';
+import { addContact, rideAt, textsTo } from '../support/safety';
 import { expect } from './support/fixtures';
 import { handedToPhone, shows, test, urlIn } from './support/watching';
 
@@ -82,4 +82,27 @@ test('she copies a link, texts her contacts, and revokes one link alone', async 
   await expect(app.button('Send to Luis')).toBeVisible();
   await watcher.goto(copied);
   await shows(watcher, 'A12-BCD');
+});
+
+test('she chooses automatic sharing, and her next ride reaches that contact', async ({
+  app,
+  page,
+  server,
+}) => {
+  const ana = await newPassenger(server);
+  const [mother, luis] = [await addContact(ana), await addContact(ana, 'Luis')];
+  await app.openSignedIn({ passenger: ana });
+  await page.getByRole('tab', { name: 'Account' }).click();
+  await app.press('Safety');
+  await expect(app.choice('Never')).toBeChecked();
+  await app.choice('Always').click();
+  await app.sees(/^Choose at least one contact/);
+  await page.getByRole('switch', { name: /^Mamá/ }).click();
+  await expect
+    .poll(() => ana.call('getSafety'))
+    .toMatchObject({ autoShare: 'always', autoShareContactIds: [mother.id] });
+
+  await rideAt(server, 'driver_assigned', ana);
+  expect(await textsTo(server, mother.phone)).toHaveLength(1);
+  expect(await textsTo(server, luis.phone)).toEqual([]);
 });

@@ -17,6 +17,11 @@ export function AccountMenus() {
           onPress={() => navigate('SavedPlaces')}
         />
         <MenuRow
+          icon="shield-checkmark-outline"
+          title={t('safety.title')}
+          onPress={() => navigate('Safety')}
+        />
+        <MenuRow
           icon="people-outline"
           title={t('profile.contacts')}
           onPress={() => navigate('Contacts')}
