@@ -111,6 +111,14 @@ test("no one uses, chooses or removes another's card", async () => {
   await refusal(eva.call('removePaymentMethod', { id }), 'not_found');
 });
 
+test('a method that she withdrew at PayPal is declined', async () => {
+  const ana = await newPassenger(server);
+  const { id } = await add(ana, 'paypal');
+  const { processorToken } = await server.ctx.db.paymentMethods.findByPk(id);
+  await server.paypal.books.remove(processorToken);
+  await refusal(ana.request({}, { paymentMethodId: id }), 'payment_declined');
+});
+
 test('she saves up to ten methods', async () => {
   const ana = await newPassenger(server);
   for (let count = 0; count < LIMITS.savedMethods; count++)
@@ -176,6 +184,16 @@ test('an approval that takes over ten minutes holds nothing', async () => {
   await server.advance(10 * 60 + 1);
   await refusal(request(), 'quote_expired');
   assert.deepEqual(await holdsOf(server, ana), []);
+});
+
+test('a hold ends even if PayPal has forgotten its order', async () => {
+  const { quote } = await challenged();
+  const hold = await server.ctx.db.holds.findOne({
+    where: { paysFor: quote.id },
+  });
+  await server.paypal.books.remove(hold.orderId);
+  await server.advance(10 * 60 + 1);
+  assert.equal((await hold.reload()).state, 'released');
 });
 
 test("failing her bank's check is a decline", async () => {

@@ -1,6 +1,6 @@
 // Placing holds: the Orders API.
 import type { Authorization, PaymentProcessor } from '../processor';
-import { asDecline, type PayPalRest } from './rest';
+import { asDecline, hasStatus, type PayPalRest } from './rest';
 import {
   approvalLink,
   createdShape,
@@ -44,6 +44,8 @@ export function payPalOrders(rest: PayPalRest): Orders {
       const order = await rest({ method: 'post', url, requestId, data });
       return authorizationOf(orderShape.parse(order));
     } catch (error) {
+      // She may have withdrawn the saved method at PayPal.
+      if (hasStatus(error, 404)) return { status: 'declined' };
       const { issue, links } = asDecline(error);
       if (issue === 'ORDER_ALREADY_AUTHORIZED') {
         return authorizationOf(await readOrder(rest, orderId));

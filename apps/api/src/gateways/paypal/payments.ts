@@ -2,7 +2,7 @@
 // order, so it also finds what an earlier try did before its reply was lost.
 import type { PaymentProcessor, StepOutcome } from '../processor';
 import { readOrder } from './orders';
-import { asDecline, type PayPalRest } from './rest';
+import { asDecline, hasStatus, type PayPalRest } from './rest';
 import { inPesos, movementShape, type Movement } from './shapes';
 
 type Payments = Pick<
@@ -16,6 +16,12 @@ const HOLDING = ['CREATED', 'PENDING'];
 function outcomeOf(movement?: Movement): StepOutcome {
   if (!movement || FAILED.includes(movement.status)) return 'refused';
   return movement.status === 'PENDING' ? 'pending' : 'done';
+}
+
+/** PayPal forgets an order that was never authorized. */
+function asLapsed(error: unknown): { authorizations: Movement[] } {
+  if (hasStatus(error, 404)) return { authorizations: [] };
+  throw error;
 }
 
 export function payPalPayments(rest: PayPalRest): Payments {
@@ -52,7 +58,7 @@ export function payPalPayments(rest: PayPalRest): Payments {
     },
 
     async release({ key, orderId }) {
-      const { authorizations } = await readOrder(rest, orderId);
+      const { authorizations } = await readOrder(rest, orderId).catch(asLapsed);
       const [first] = authorizations;
       if (!first || first.status === 'DENIED') return 'refused';
       if (!authorizations.some(({ status }) => HOLDING.includes(status))) {

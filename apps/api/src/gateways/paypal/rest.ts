@@ -28,6 +28,9 @@ export class PayPalRefusal extends Error {
   }
 }
 
+export const hasStatus = (error: unknown, ...statuses: number[]) =>
+  error instanceof PayPalRefusal && statuses.includes(error.status);
+
 const TRIES = 3;
 const FIRST_PAUSE_MS = 100;
 const STILL_WORKING = ['DUPLICATE_REQUEST_ID', 'PREVIOUS_REQUEST_IN_PROGRESS'];

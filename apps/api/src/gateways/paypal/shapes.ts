@@ -42,7 +42,9 @@ const unit = z.object({
 });
 
 const authenticated = z.object({
-  authentication_result: z.object({ liability_shift: z.string() }).optional(),
+  authentication_result: z
+    .object({ liability_shift: z.string().optional() })
+    .optional(),
 });
 
 export const orderShape = z

@@ -1,6 +1,6 @@
 // Saving cards and PayPal accounts: the Payment Method Tokens API.
 import type { PaymentProcessor } from '../processor';
-import { PayPalRefusal, type PayPalRest } from './rest';
+import { hasStatus, PayPalRefusal, type PayPalRest } from './rest';
 import { createdShape, experienceOf, savedShape } from './shapes';
 
 type Vault = Pick<PaymentProcessor, 'beginSaving' | 'finishSaving' | 'forget'>;
@@ -10,9 +10,6 @@ const WALLET_TERMS = {
   // Two passengers who share a PayPal account must not share a token.
   permit_multiple_payment_tokens: true,
 };
-
-const hasStatus = (error: unknown, ...statuses: number[]) =>
-  error instanceof PayPalRefusal && statuses.includes(error.status);
 
 const mayNotSave = (error: unknown) =>
   error instanceof PayPalRefusal &&

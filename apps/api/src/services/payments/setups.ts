@@ -66,6 +66,8 @@ async function savedBy(ctx: Context, { id, setupToken }: SetupRecord) {
 export async function finishSetup(ctx: Context, userId: string, id: string) {
   const { paymentMethods, paymentSetups } = ctx.db;
   const setup = found(await paymentSetups.findOne({ where: { id, userId } }));
+  const finished = await paymentMethods.findByPk(id);
+  if (finished) return describeMethod(finished);
   const { kind } = setup;
   const saved = await savedBy(ctx, setup);
 
@@ -73,7 +75,6 @@ export async function finishSetup(ctx: Context, userId: string, id: string) {
     await lockUser(ctx, userId, transaction);
     const same = { userId, kind, processorToken: saved?.token ?? null };
     const method =
-      (await paymentMethods.findByPk(id, { transaction })) ??
       (await paymentMethods.findOne({
         where: { ...same, removedAt: null },
         transaction,

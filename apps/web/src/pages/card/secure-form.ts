@@ -19,7 +19,7 @@ function fieldStyle() {
     color: ink,
     background: card,
     border: `1px solid ${line}`,
-    borderRadius: '12px',
+    'border-radius': '12px',
     padding: '12px 16px',
     'font-size': '16px',
     'font-family': 'system-ui, sans-serif',
