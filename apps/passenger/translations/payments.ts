@@ -6,7 +6,7 @@ export const es = {
   default: 'Tu método habitual',
   defaultHint: 'Puedes elegir otro en cada viaje.',
   how: {
-    card: 'Se cobra al terminar',
+    card: 'Crédito o débito',
     cash: 'Le pagas al conductor',
     paypal: '{{label}}',
     transfer: 'Por SPEI, al terminar',
@@ -19,6 +19,7 @@ export const es = {
   removeTitle: '¿Quitar {{name}}?',
   removeHint:
     'Los viajes que ya pediste o programaste con este método se cobrarán ahí.',
+  declined: 'Pago rechazado',
   notRequested: 'Aún no pedimos nada',
   unpaidTrips: 'Tienes viajes sin pagar',
   goAndPay: 'Ir a pagar',
@@ -73,7 +74,7 @@ export const en: typeof es = {
   default: 'Your default',
   defaultHint: 'You can pick another for any ride.',
   how: {
-    card: 'Charged at the end',
+    card: 'Credit or debit',
     cash: 'Pay your driver',
     paypal: '{{label}}',
     transfer: 'By SPEI, after the ride',
@@ -86,7 +87,8 @@ export const en: typeof es = {
   removeTitle: 'Remove {{name}}?',
   removeHint:
     'Trips that you already requested or booked with it will still be charged to it.',
-  notRequested: 'Nothing is requested yet',
+  declined: 'Payment declined',
+  notRequested: 'Not requested yet',
   unpaidTrips: 'You have unpaid trips',
   goAndPay: 'Go and pay',
   fee: {

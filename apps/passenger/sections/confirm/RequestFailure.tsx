@@ -60,7 +60,11 @@ export function RequestFailure({
   const label = t('ride.acceptFare', { fare: pesos(quote.fare) });
   return (
     <DialogShell
-      title={t('payments.notRequested')}
+      title={t(
+        code === 'payment_declined'
+          ? 'payments.declined'
+          : 'payments.notRequested'
+      )}
       text={text}
       actions={[{ label, onPress: onRetry }]}
       dismiss={dismiss}

@@ -1,6 +1,5 @@
 // Everything that she has yet to pay. Most of the time that is nothing.
 import { useQuery } from '@tanstack/react-query';
-import dayjs from 'dayjs';
 import { duesQuery } from '../../api/payments';
 import { serverNow } from '../../store/connection';
 import { dayAndClockText } from '../../utils/city-time';
@@ -12,11 +11,7 @@ export function HerDues() {
     <DueCard
       key={due.tripId}
       due={due}
-      when={dayAndClockText(
-        due.createdAt,
-        dayjs(due.createdAt).utcOffset(),
-        serverNow()
-      )}
+      when={dayAndClockText(due.createdAt, due.utcOffsetMin, serverNow())}
     />
   ));
 }

@@ -79,6 +79,8 @@ export const dueSchema = z.object({
   /** A transfer is `expected` until a bank statement shows that it is late. */
   state: z.enum(['expected', 'owed', 'paying']),
   createdAt: instantField,
+  /** The trip's. */
+  utcOffsetMin: z.int(),
   transfer: z.object({
     clabe: z.string(),
     beneficiary: z.string(),

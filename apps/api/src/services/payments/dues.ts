@@ -6,6 +6,7 @@ import type { Tx } from '../../database/connection';
 import type { DueRecord, DueRow } from '../../database/models/money';
 import type { TripRow } from '../../database/models/trips';
 import type { Rider } from '../../database/queries/callers';
+import { columns } from '../../database/queries/columns';
 import { Refusal } from '../../errors/refusal';
 import type { Dated } from '../../utils/dated';
 import { keyedHash } from '../../utils/secrets';
@@ -60,29 +61,31 @@ export async function payableDue(ctx: Context, tripId: string, tx: Tx) {
   return due;
 }
 
-function describeDue({ settings }: Context, due: DueRow): Dated<Due> | null {
-  const { tripId, amount, state, createdAt, reference } = due;
-  if (state === 'settled') return null;
-  const transfer = {
-    clabe: settings.TRANSFER_CLABE,
-    beneficiary: settings.TRANSFER_BENEFICIARY,
-    reference,
-  };
-  return { tripId, amount, state, createdAt, transfer };
+const unsettled = (which: string) => `
+  select ${columns('d', ['tripId', 'amount', 'state', 'createdAt', 'reference'])},
+    ${columns('t', ['utcOffsetMin'])}
+  from dues d join trips t on t.id = d.trip_id
+  where d.state <> 'settled' and (${which}) order by d.created_at`;
+const OF_TRIP = unsettled('d.trip_id = $1');
+const OF_DEBTOR = unsettled('d.user_id = $1 or d.phone_hash = $2');
+
+type Unsettled = Omit<Dated<Due>, 'transfer'> & Pick<DueRow, 'reference'>;
+
+async function listDues(ctx: Context, sql: string, values: string[]) {
+  const { TRANSFER_CLABE: clabe, TRANSFER_BENEFICIARY: beneficiary } =
+    ctx.settings;
+  const dues = await ctx.db.rows<Unsettled>(sql, values);
+  return dues.map(({ reference, ...due }) => ({
+    ...due,
+    transfer: { clabe, beneficiary, reference },
+  }));
 }
 
-export async function dueOfTrip(ctx: Context, tripId: string) {
-  const due = await ctx.db.dues.findByPk(tripId);
-  return due && describeDue(ctx, due);
-}
+export const dueOfTrip = async (ctx: Context, tripId: string) =>
+  (await listDues(ctx, OF_TRIP, [tripId]))[0] ?? null;
 
-export async function duesOf(ctx: Context, debtor: Debtor) {
-  const dues = await ctx.db.dues.findAll({
-    where: { ...dueFrom(ctx, debtor), state: { [Op.ne]: 'settled' } },
-    order: ['createdAt'],
-  });
-  return dues.flatMap((due) => describeDue(ctx, due) ?? []);
-}
+export const duesOf = (ctx: Context, { id, phone }: Debtor) =>
+  listDues(ctx, OF_DEBTOR, [id, debtorHash(ctx, phone)]);
 
 export async function ensureFewDebts(ctx: Context, debtor: Debtor, tx: Tx) {
   const count = await ctx.db.dues.count({
