@@ -3,6 +3,7 @@ import { createPortal } from 'react-dom';
 import { useWindowDimensions } from 'react-native';
 import { TEST_LOGINS } from '../../demo/logins';
 import { chooseLocation, chosenLocation, LOCATIONS } from '../location-choice';
+import { TestCards } from './TestCards';
 import { TextInbox } from './TextInbox';
 import { WorldControls } from './WorldControls';
 
@@ -39,6 +40,7 @@ export function DevPanel() {
       </section>
       <WorldControls />
       <TextInbox />
+      <TestCards />
     </aside>,
     document.body
   );
