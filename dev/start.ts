@@ -65,6 +65,7 @@ async function start(forPhone: boolean) {
   }
   printWelcome({
     [forPhone ? 'In Expo Go' : 'App']: appUrl,
+    Console: `${serverUrl}/console`,
     API: `${serverUrl}/api/v1`,
   });
 }

@@ -13,7 +13,7 @@ const QUIET_EXPO = {
 };
 
 /** The front ends that the server serves from their dist/. */
-export const VITE_APPS = ['apps/web'];
+export const VITE_APPS = ['apps/web', 'apps/admin'];
 
 interface ToolOptions {
   env?: Record<string, string | undefined>;

@@ -4,12 +4,15 @@ import { Workspace } from './layout/Workspace';
 import { CitiesPage } from './pages/cities/CitiesPage';
 import { CityPage } from './pages/cities/CityPage';
 import { NewCityPage } from './pages/cities/NewCityPage';
+import { CompaniesPage } from './pages/companies/CompaniesPage';
+import { CompanyPage } from './pages/companies/CompanyPage';
 import { DriverPage } from './pages/drivers/DriverPage';
 import { DriversPage } from './pages/drivers/DriversPage';
 import { NowPage } from './pages/now/NowPage';
 import { SignInPage } from './pages/sign-in/SignInPage';
 import { AuditPage } from './pages/team/AuditPage';
 import { TeamPage } from './pages/team/TeamPage';
+import { TransfersPage } from './pages/transfers/TransfersPage';
 import { TripPage } from './pages/trips/TripPage';
 import { TripsPage } from './pages/trips/TripsPage';
 import { useOperatorSession } from './store/session';
@@ -30,6 +33,9 @@ export const consoleRouter = createBrowserRouter(
         { path: 'trips/:id', Component: TripPage },
         { path: 'drivers', Component: DriversPage },
         { path: 'drivers/:id', Component: DriverPage },
+        { path: 'transfers', Component: TransfersPage },
+        { path: 'companies', Component: CompaniesPage },
+        { path: 'companies/:id', Component: CompanyPage },
         { path: 'cities', Component: CitiesPage },
         { path: 'cities/new', Component: NewCityPage },
         { path: 'cities/:id', Component: CityPage },

@@ -1,5 +1,5 @@
 // The console's one table.
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
 import { Loaded, Nothing, type Source } from './Loaded';
@@ -25,6 +25,9 @@ interface RecordTableProps<Row> {
   linkOf?: (row: Row) => string;
 }
 
+/** A long list that came whole is still drawn a part at a time. */
+const ROWS_AT_ONCE = 50;
+
 const CELL = 'px-3 first:pl-5 last:pr-5';
 
 const alignmentOf = ({ heading, numeric }: RecordColumn<never>) =>
@@ -37,6 +40,12 @@ export function RecordTable<Row extends { id: string | number }>({
   linkOf,
 }: RecordTableProps<Row>) {
   const { t } = useTranslation();
+  const [shown, setShown] = useState(ROWS_AT_ONCE);
+
+  function showMore() {
+    setShown(shown + ROWS_AT_ONCE);
+    source.fetchNextPage?.();
+  }
 
   const headings = columns.map((column, index) => (
     <th
@@ -76,14 +85,11 @@ export function RecordTable<Row extends { id: string | number }>({
         <thead className="text-label uppercase tracking-wide text-muted">
           <tr>{headings}</tr>
         </thead>
-        <tbody>{rows.map(lineOf)}</tbody>
+        <tbody>{rows.slice(0, shown).map(lineOf)}</tbody>
       </table>
-      {source.hasNextPage && (
+      {(source.hasNextPage || rows.length > shown) && (
         <div className="border-t border-line p-3 text-center">
-          <Press
-            busy={source.isFetchingNextPage}
-            onClick={() => source.fetchNextPage?.()}
-          >
+          <Press busy={source.isFetchingNextPage} onClick={showMore}>
             {t('common.more')}
           </Press>
         </div>

@@ -5,6 +5,7 @@ import { useOperatorSession } from '../store/session';
 import { alertTexts } from './alerts';
 import { cityTexts } from './cities';
 import { commonTexts } from './common';
+import { moneyTexts } from './money';
 import { rideTexts } from './rides';
 import { teamTexts } from './team';
 import { side, type InOneLanguage } from './wording';
@@ -13,6 +14,7 @@ const texts = {
   ...alertTexts,
   ...cityTexts,
   ...commonTexts,
+  ...moneyTexts,
   ...rideTexts,
   ...teamTexts,
 };

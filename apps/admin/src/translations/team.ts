@@ -17,6 +17,15 @@ const actions = {
   reinstateDriver: ['Reactivó a un conductor', 'Reinstated a driver'],
   closeAlert: ['Resolvió una alerta', 'Resolved an alert'],
   endStuckTrip: ['Terminó un viaje', 'Ended a trip'],
+  refundPayment: ['Reembolsó un viaje', 'Refunded a trip'],
+  waiveDue: ['Condonó un adeudo', 'Waived a debt'],
+  applyStatement: ['Aplicó un estado de cuenta', 'Applied a bank statement'],
+  assignDeposit: ['Asignó un depósito', 'Assigned a deposit'],
+  dismissDeposit: ['Descartó un depósito', 'Dismissed a deposit'],
+  addCompany: ['Abrió una cuenta de empresa', 'Opened a company account'],
+  renameCompany: ['Renombró una empresa', 'Renamed a company'],
+  linkEmployee: ['Vinculó a un empleado', 'Linked an employee'],
+  unlinkEmployee: ['Desvinculó a un empleado', 'Unlinked an employee'],
 } satisfies Record<ChangeName, [string, string]>;
 
 export const teamTexts = {

@@ -20,6 +20,8 @@ export const momentText = formatter({
 export const clockText = formatter({ timeStyle: 'medium' });
 export const dayText = (day: string) =>
   formatter({ dateStyle: 'medium' })(day, 0);
+export const monthText = (month: string) =>
+  formatter({ year: 'numeric', month: 'long' })(month, 0);
 
 export const numberText = (value: number): string =>
   value.toLocaleString(locale(), { maximumFractionDigits: 1 });

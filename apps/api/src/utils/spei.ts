@@ -15,8 +15,10 @@ const DATE_LIKE = new RegExp(
   `${DAY}${MONTH}\\d\\d|\\d\\d${MONTH}${DAY}|^20\\d\\d|20\\d\\d$`
 );
 
+export const spellsDate = (digits: string): boolean => DATE_LIKE.test(digits);
+
 /** Seven digits. Banks offer the date as a reference, so it never spells one. */
 export function newReference(): string {
   const reference = String(randomInt(1_000_000, 10_000_000));
-  return DATE_LIKE.test(reference) ? newReference() : reference;
+  return spellsDate(reference) ? newReference() : reference;
 }

@@ -2,25 +2,31 @@
 // which keeps them out of the phone's bundle.
 import { alertEndpoints } from './alerts';
 import { cityEndpoints } from './cities';
+import { companyEndpoints } from './companies';
 import { fleetEndpoints } from './drivers';
 import { nowEndpoints } from './now';
 import { operatorEndpoints } from './operators';
+import { transferEndpoints } from './transfers';
 import { tripDeskEndpoints } from './trips';
 
 export * from './alerts';
 export * from './cities';
+export * from './companies';
 export * from './drivers';
 export * from './now';
 export * from './operators';
+export * from './transfers';
 export * from './trips';
 export * from './typed-amount';
 
 export const consoleEndpoints = {
   ...alertEndpoints,
   ...cityEndpoints,
+  ...companyEndpoints,
   ...fleetEndpoints,
   ...nowEndpoints,
   ...operatorEndpoints,
+  ...transferEndpoints,
   ...tripDeskEndpoints,
 };
 
@@ -32,6 +38,7 @@ export const UNRECORDED = [
   'signInOperator',
   'signOutOperator',
   'uploadBoundary',
+  'previewStatement',
 ] as const;
 
 /** The endpoints whose every use goes into the audit trail. */

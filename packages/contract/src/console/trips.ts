@@ -1,7 +1,14 @@
 // Finding any trip, and putting it right.
 import { z } from 'zod';
 import type { EndpointTable } from '../endpoint';
-import { byId, idField, instantField, noteField } from '../schemas/fields';
+import {
+  byId,
+  centavosField,
+  idField,
+  instantField,
+  noteField,
+} from '../schemas/fields';
+import { dueSchema, ledgerLineSchema } from '../schemas/payments';
 import { poseSchema } from '../schemas/places';
 import { tripStatusField, tripSummarySchema } from '../schemas/trips';
 import { changing, listing, pageInput, reading, searchField } from './kinds';
@@ -62,6 +69,10 @@ const tripDossierSchema = listedTripSchema.extend({
   trail: z.string(),
   /** Where the car is, or was when the trip ended. */
   car: poseSchema.extend({ at: instantField }).nullable(),
+  ledger: z.array(ledgerLineSchema),
+  /** What has been paid and not given back. */
+  paid: z.int(),
+  due: dueSchema.nullable(),
   history: z.array(
     z.object({
       status: tripStatusField,
@@ -98,5 +109,17 @@ export const tripDeskEndpoints = {
     summary: 'End a trip, if it is still in the status that the operator saw',
     path: '/console/trips/:id/end',
     input: byId.extend({ status: tripStatusField, reason: noteField.min(1) }),
+  },
+  refundPayment: {
+    ...changing,
+    summary: 'Give back an amount, if `paid` is still what has been paid',
+    path: '/console/trips/:id/refund',
+    input: byId.extend({ amount: centavosField, paid: z.int() }),
+  },
+  waiveDue: {
+    ...changing,
+    summary: 'Forgive what is still due for a trip',
+    path: '/console/trips/:id/waive',
+    reply: z.object({ amount: centavosField }),
   },
 } as const satisfies EndpointTable;

@@ -18,6 +18,9 @@ export interface ReceiptLine {
 
 export const IVA_PERCENT = 16;
 
+export const ivaIn = (total: number): number =>
+  Math.round((total * IVA_PERCENT) / (100 + IVA_PERCENT));
+
 const line = (es: string, en: string, amount: number): ReceiptLine => ({
   name: { es, en },
   amount,
@@ -52,7 +55,7 @@ export function receiptOf(trip: Priced) {
   return {
     lines: lines.filter(({ amount }) => amount !== 0),
     total,
-    iva: Math.round((total * IVA_PERCENT) / (100 + IVA_PERCENT)),
+    iva: ivaIn(total),
   };
 }
 

@@ -1,4 +1,5 @@
 // The fields that a form is made of.
+import { decimalPesos } from '@ohtli/contract';
 import { centavosIn } from '@ohtli/contract/console';
 import { useState, type ComponentProps } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
@@ -36,7 +37,7 @@ const UNITS = {
   },
   pesos: {
     read: (typed: string) => centavosIn(typed) ?? NaN,
-    write: (centavos: number) => (centavos / 100).toFixed(2),
+    write: decimalPesos,
   },
 };
 

@@ -13,6 +13,7 @@ import { PageTop, TwoColumns } from '../../layout/PageParts';
 import { momentText, shortId } from '../../utils/formats';
 import { FoundAlerts } from '../alerts/FoundAlerts';
 import { TripFacts } from './TripFacts';
+import { TripMoney } from './TripMoney';
 import { StatusHistory, TrailMap } from './TripStory';
 
 function EndTrip({ id, status, fare }: TripDossier) {
@@ -53,6 +54,7 @@ export function TripPage() {
             aside={
               <>
                 <TripFacts {...trip} />
+                <TripMoney {...trip} />
               </>
             }
           >

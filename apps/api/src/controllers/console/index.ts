@@ -12,6 +12,7 @@ import { onTheRecord } from '../../services/operators/audit-trail';
 import type { Asked, Controller } from '../handler';
 import { alertsController } from './alerts.controller';
 import { citiesController } from './cities.controller';
+import { companiesController, transfersController } from './money.controller';
 import { operatorsController } from './operators.controller';
 import {
   fleetController,
@@ -22,9 +23,11 @@ import {
 const handlers: Controller<ConsoleEndpoints> = {
   ...alertsController,
   ...citiesController,
+  ...companiesController,
   ...fleetController,
   ...nowController,
   ...operatorsController,
+  ...transfersController,
   ...tripDeskController,
 };
 

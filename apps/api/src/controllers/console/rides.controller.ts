@@ -11,6 +11,7 @@ import {
   setSuspension,
 } from '../../services/console/drivers';
 import { dayFigures, streetsOf } from '../../services/console/now';
+import { forgiveDue, refundOnce } from '../../services/console/trip-money';
 import {
   endForOperator,
   tripDossier,
@@ -27,6 +28,8 @@ export const tripDeskController: Controller<typeof tripDeskEndpoints> = {
   findTrips: (ctx, { input }) => tripsMatching(ctx, input),
   inspectTrip: (ctx, { input }) => tripDossier(ctx, input.id),
   endStuckTrip: (ctx, { input }) => endForOperator(ctx, input),
+  refundPayment: (ctx, { input }) => refundOnce(ctx, input),
+  waiveDue: (ctx, { input }) => forgiveDue(ctx, input.id),
 };
 
 export const fleetController: Controller<typeof fleetEndpoints> = {

@@ -44,4 +44,8 @@ create index on trips (driver_id, serial) include (rating)
   where rating is not null;
 create index on trips (search_key(driver->>'plate'), serial);
 create index on trips (city_id, ended_at) where ended_at is not null;
+create index on dues (created_at, trip_id) where state <> 'settled';
+create index on users (company_account_id) where company_account_id is not null;
+create index on payment_methods (company_account_id)
+  where company_account_id is not null;
 `;

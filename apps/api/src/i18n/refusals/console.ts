@@ -41,9 +41,19 @@ export const consoleRefusals = {
     es: 'Una ciudad activa necesita al menos un tipo de vehículo activo.',
     en: 'An active city needs at least one active vehicle type.',
   },
+  phone_without_account: {
+    status: 404,
+    es: 'Ese celular no tiene cuenta. Pídele que entre a la app primero.',
+    en: 'That phone has no account. Ask them to sign in to the app first.',
+  },
+  employed_elsewhere: {
+    status: 409,
+    es: 'Ese celular ya está vinculado a {company}. Desvincúlalo primero.',
+    en: 'That phone is already linked to {company}. Unlink it there first.',
+  },
   trip_moved_on: {
     status: 409,
-    es: 'El viaje cambió de estado mientras tanto. Revísalo de nuevo.',
-    en: 'The trip changed status in the meantime. Look at it again.',
+    es: 'El viaje cambió mientras tanto. Revísalo de nuevo.',
+    en: 'The trip changed in the meantime. Look at it again.',
   },
 };

@@ -1,20 +1,17 @@
 // Looking drivers up, and keeping one from dispatch.
-import { toE164, type Parsed } from '@ohtli/contract';
+import type { Parsed } from '@ohtli/contract';
 import { searchDrivers } from '../../database/queries/console/drivers';
 import { searchTrips } from '../../database/queries/console/trips';
 import { found } from '../../errors/refusal';
 import type { Context } from '../context';
 import { closeOffer, offerAfterCommit } from '../dispatch/offers';
 import { withLockedTrip } from '../trips/locked-trip';
+import { phoneOrName } from './phone-or-name';
 
-export function driversMatching(
+export const driversMatching = (
   ctx: Context,
   { q, ...search }: Parsed<'findDrivers'>
-) {
-  const phone = q && toE164(q);
-  const typed = phone ? { phone } : { nameOrPlate: q };
-  return searchDrivers(ctx.db, { ...search, ...typed }, ctx.clock.now());
-}
+) => searchDrivers(ctx.db, { ...search, ...phoneOrName(q) }, ctx.clock.now());
 
 export async function driverDossier(ctx: Context, id: string) {
   const { data } = await searchDrivers(ctx.db, { id }, ctx.clock.now());

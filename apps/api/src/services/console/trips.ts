@@ -18,6 +18,7 @@ import type { Context } from '../context';
 import { carOf } from '../safety/whereabouts';
 import { withLockedTrip } from '../trips/locked-trip';
 import { moveTrip } from '../trips/move-trip';
+import { booksOf } from './trip-money';
 
 /** A plate has at most seven characters, and an id is shown by its first eight. */
 function meaningOf(typed: string): TripSearch {
@@ -41,6 +42,7 @@ export async function tripDossier(ctx: Context, id: string) {
   const trip = found(await ctx.db.trips.findByPk(id));
   return {
     ...found(await tripFacts(ctx.db, id)),
+    ...(await booksOf(ctx, id)),
     car: await carOf(ctx, trip),
     history: await statusHistory(ctx.db, id),
     trail: encodeLine(await riddenTrail(ctx.db, id)),

@@ -6,7 +6,8 @@ import type { Context } from '../context';
 
 // The trail outlives passengers' accounts, so it keeps no phone and no free text.
 const KEPT_FIELDS = new Set([
-  ...['name', 'email', 'active', 'status', 'amount', 'tripId', 'userId'],
+  ...['name', 'email', 'active', 'status', 'tripId', 'userId'],
+  ...['amount', 'matched', 'reaches'],
   ...['timezone', 'paymentKinds', 'boundaryId', 'trafficFactors'],
   ...['label', 'seats', 'baseFare', 'perKm', 'perMin', 'minFare', 'co2PerKm'],
 ]);

@@ -3,7 +3,7 @@ import { driverPublicSchema, WAITS } from '@ohtli/contract';
 import type { ListedDriver, Streets } from '@ohtli/contract/console';
 import type { Db } from '../../connection';
 import { columns } from '../columns';
-import { readPage, type Listing } from './listing';
+import { holding, readPage, type Listing } from './listing';
 
 const IS_BUSY = `exists (
   select from trips where driver_id = d.id and ended_at is null)`;
@@ -41,8 +41,9 @@ const driversAt = (now: Date): Listing => ({
 interface DriverSearch {
   id?: string;
   duty?: ListedDriver['duty'];
-  phone?: string | null;
-  nameOrPlate?: string | null;
+  phone?: string;
+  /** Or a plate. */
+  name?: string | null;
   cursor?: string;
 }
 
@@ -54,10 +55,7 @@ export const searchDrivers = (db: Db, search: DriverSearch, now: Date) =>
       ['d.id = ?', search.id],
       [`${dutyAt(now)} = ?`, search.duty],
       ['d.phone = ?', search.phone],
-      [
-        'strpos(search_key(d.name || d.plate), search_key(?)) > 0',
-        search.nameOrPlate,
-      ],
+      holding('d.name || d.plate', search.name),
     ],
     search
   );

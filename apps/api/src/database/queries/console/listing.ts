@@ -17,6 +17,12 @@ export interface Listing {
 /** SQL, alone or with the value of its `?`. With no value, it is left out. */
 export type Filter = string | [sql: string, value: unknown];
 
+/** The text holds what was typed, whatever its case, accents and punctuation. */
+export const holding = (text: string, typed?: string | null): Filter => [
+  `strpos(search_key(${text}), search_key(?)) > 0`,
+  typed,
+];
+
 export async function readPage<Row extends { id: string }>(
   db: Db,
   { select, table, order, direction }: Listing,
