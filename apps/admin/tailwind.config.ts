@@ -7,6 +7,12 @@ import plugin from 'tailwindcss/plugin';
 export default {
   presets: [preset],
   content: { relative: true, files: ['src/**/*.{ts,tsx}'] },
+  theme: {
+    fontFamily: {
+      sans: '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, sans-serif',
+      mono: 'ui-monospace, monospace',
+    },
+  },
   plugins: [
     plugin(({ addBase }) =>
       addBase({ '.always-dark': colourVariables(PALETTES.dark) })

@@ -1,9 +1,13 @@
 // An operator, played through the console's API.
 import assert from 'node:assert/strict';
-import { clientFor } from '@ohtli/contract';
+import { localDay } from '@ohtli/api/utils/zones';
+import { clientFor, decimalPesos } from '@ohtli/contract';
 import { consoleEndpoints } from '@ohtli/contract/console';
 import axios from 'axios';
 import { TEST_OPERATOR } from '../../dev/demo/operator';
+import { methodOfKind } from './payments';
+import { newDriver } from './people';
+import type { TestServer } from './server';
 
 /** Also checks that every reply is what the contract says, and no more. */
 export function consoleClient(
@@ -52,3 +56,29 @@ export const squareAround = ({ lat, lng }, half = 0.1) => ({
 });
 
 export const jsonFile = (value: unknown) => Buffer.from(JSON.stringify(value));
+
+/** Today's bank statement, with a deposit for each `[reference, centavos]`. */
+export function statementOf(server: TestServer, deposits: [string, number][]) {
+  const today = localDay('America/Mexico_City', server.ctx.clock.now());
+  const lines = deposits.map(
+    ([reference, amount]) =>
+      `${today},${reference},SPEI RECIBIDO,${decimalPesos(amount)}`
+  );
+  return Buffer.from(
+    ['Fecha,Referencia,Descripción,Abono', ...lines].join('\n')
+  );
+}
+
+export async function finishedRide(
+  server: TestServer,
+  passenger,
+  kind: string,
+  ride = {}
+) {
+  const driver = await newDriver(server);
+  const method = await methodOfKind(passenger, kind);
+  const { id } = await passenger.request(ride, { paymentMethodId: method.id });
+  await driver.driveTo('completed');
+  await driver.call('goOffline');
+  return passenger.call('getTrip', { id });
+}

@@ -1,4 +1,5 @@
 // The console's entry.
+import './zod-without-eval';
 import './styles.css';
 import './translations';
 import { QueryClientProvider } from '@tanstack/react-query';

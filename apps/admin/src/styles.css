@@ -20,7 +20,11 @@
 
 @layer components {
   .control {
-    @apply min-h-10 rounded-control border border-muted/40 bg-card px-3 py-2 text-ink placeholder:text-muted aria-[invalid=true]:border-danger;
+    @apply min-h-10 rounded-control border border-muted/40 bg-card px-3 py-2 text-ink placeholder:text-muted focus-visible:-outline-offset-1 aria-[invalid=true]:border-danger aria-[invalid=true]:outline-danger;
+  }
+
+  .control[readonly] {
+    @apply bg-well text-muted;
   }
 
   .link {
@@ -28,7 +32,12 @@
   }
 }
 
-/* Ionicons' drawings expect these two. */
+/* Ionicons' drawings expect these. */
+.ionicon {
+  fill: currentColor;
+  stroke: currentColor;
+}
+
 .ionicon-fill-none {
   fill: none;
 }

@@ -61,6 +61,7 @@ export function Finder({ label, text, onSearch }: FinderProps) {
       <input
         ref={box}
         type="search"
+        defaultValue={text}
         aria-label={label}
         placeholder={label}
         maxLength={LIMITS.searchLength}

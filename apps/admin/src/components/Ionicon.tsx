@@ -10,7 +10,7 @@ export function Ionicon({
   return (
     <span
       aria-hidden
-      className={`inline-block shrink-0 fill-current stroke-current ${className}`}
+      className={`inline-block shrink-0 ${className}`}
       // The library's own constant, which is a data URL of an SVG.
       dangerouslySetInnerHTML={{ __html: icon.slice(icon.indexOf('<svg')) }}
     />

@@ -24,7 +24,7 @@ export function TrailMap({ id, pickup, dropoff, car, ...trip }: TripDossier) {
         frame={[pickup, dropoff, ...route, ...trail]}
         frameKey={id}
         {...{ pickup, dropoff, route, trail }}
-        cars={car ? [{ ...car, key: id }] : []}
+        cars={car && trip.status !== 'completed' ? [{ ...car, key: id }] : []}
         caption={<Legend entries={lines} />}
       />
       <div className="px-5 py-4 font-medium">

@@ -5,6 +5,7 @@ import { Refusal } from '../../../errors/refusal';
 
 export const MOST_STATEMENT_LINES = 20_000;
 const HEADER_WITHIN = { lines: 50, characters: 50_000 };
+const SWALLOWED_LINE = /[\r\n]'?[\d/-]{6,10}'?[,;|\t]/;
 
 /** Matched against a heading's letters and digits, in lower case. */
 const HEADINGS = {
@@ -115,8 +116,10 @@ export function movementsIn(text: string): Movement[] {
     const at = (column: number) => bare(cells[column]);
     // The header comes again where two exports were joined.
     if (keyOf(at(header.date)) === header.keys[header.date]) return [];
-    // An unquoted comma has pushed the cells after it under the wrong headings.
-    if (cells.slice(header.keys.length).some((cell) => bare(cell))) {
+    // An unquoted comma pushes the cells after it under the wrong headings, and
+    // a stray quote takes the lines after it for part of one cell.
+    const spills = cells.slice(header.keys.length).some((cell) => bare(cell));
+    if (spills || cells.some((cell) => SWALLOWED_LINE.test(cell))) {
       throw new Refusal('statement_broken_line', { values: { line } });
     }
     return {
