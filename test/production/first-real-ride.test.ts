@@ -5,14 +5,15 @@ import { writeFile } from 'node:fs/promises';
 import { request } from 'node:http';
 import { join } from 'node:path';
 import { after, test } from 'node:test';
+import { serverSettings } from '@ohtli/api/config/settings';
 import { chromium } from '@playwright/test';
+import { chromiumOptions } from '../../dev/chromium';
 import { demoExtract } from '../../dev/demo/map';
 import { SPOTS } from '../../dev/demo/spots';
 import { createDatabase } from '../../dev/server/databases';
 import { freePort } from '../../dev/server/free-port';
 import { scratchEnvironment } from '../../dev/server/scratch';
 import { MailInbox } from '../../dev/stand-ins/server/mail-inbox';
-import { chromiumOptions } from '../e2e/support/chromium';
 import { ConsolePage, DESKTOP } from '../e2e/support/console-page';
 import { eventually, refusal } from '../support/assertions';
 import { jsonFile, signedInOperator, squareAround } from '../support/operator';
@@ -33,19 +34,16 @@ after(async () => {
 
 const newKey = () => randomBytes(32).toString('hex');
 const { DATABASE_URL, MAP_DIR, PORT } = scratch.environment;
+const required = Object.keys(serverSettings.shape).filter(
+  (name) => !serverSettings.shape[name].safeParse(undefined).success
+);
 const settings = {
-  DATABASE_URL,
+  ...Object.fromEntries(
+    required.map((name) => [name, scratch.environment[name]])
+  ),
   MAP_DIR,
   PUBLIC_URL: `http://127.0.0.1:${PORT}`,
-  HASH_KEY: newKey(),
-  PARTNER_KEY: newKey(),
-  EXCHANGE_KEY: newKey(),
   METRICS_KEY: newKey(),
-  OPERATOR_PHONE: '55 5555 0100',
-  OPERATOR_EMAIL: 'guardia@ohtli.example',
-  RELAY_PHONE: '55 5555 0199',
-  TRANSFER_CLABE: '012180000000000015',
-  TRANSFER_BENEFICIARY: 'Ohtli',
   KANNEL_URL: kannel.url,
   KANNEL_USERNAME: 'ohtli',
   KANNEL_PASSWORD: newKey(),
@@ -63,8 +61,12 @@ test('every missing setting is named at once', async () => {
   const { stderr } = await release
     .npm(['start'], { PAYPAL_CLIENT_ID: 'an id' })
     .catch((failure) => failure);
-  const { MAP_DIR, METRICS_KEY, ...required } = settings;
-  for (const name of [...Object.keys(required), 'PAYPAL_CLIENT_SECRET']) {
+  for (const name of [
+    ...required,
+    'KANNEL_URL',
+    'SMTP_URL',
+    'PAYPAL_CLIENT_SECRET',
+  ]) {
     assert.match(stderr, new RegExp(`Check these settings: .*${name}`));
   }
 });
