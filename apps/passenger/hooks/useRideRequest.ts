@@ -2,16 +2,19 @@
 import type { InputOf, Quote } from '@ohtli/contract';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { queryCache } from '../api/cache';
 import { withApproval } from '../api/payments';
 import { requestTrip } from '../api/trips';
 import { clearRideDraft } from '../store/ride';
 import { isRefusal } from '../utils/failures';
+import { toastDone } from '../utils/toast';
 import { useScreens } from './useScreens';
 
 type Order = Omit<InputOf<'requestTrip'>, 'quoteId'>;
 
 export function useRideRequest(firstQuote: Quote) {
+  const { t } = useTranslation();
   const screens = useScreens();
   const [quote, setQuote] = useState(firstQuote);
 
@@ -21,7 +24,15 @@ export function useRideRequest(firstQuote: Quote) {
         requestTrip({ ...order, quoteId: quote.id, returnUrl })
       ),
     onSuccess(trip) {
-      screens.startOver('Trip', { tripId: trip.id });
+      if (trip.status === 'scheduled') {
+        toastDone(t('booking.booked'));
+        screens.popTo('Tabs', {
+          screen: 'Trips',
+          params: { list: 'scheduled' },
+        });
+      } else {
+        screens.startOver('Trip', { tripId: trip.id });
+      }
       clearRideDraft();
     },
     onError(error) {
