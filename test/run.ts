@@ -10,8 +10,9 @@ const nodeTests = (folders: string) =>
   `tsx --test --test-reporter=spec --test-concurrency=3 $(find ${folders} -name node_modules -prune -o -name '*.test.ts' -print)`;
 
 const SUITES = {
-  unit: nodeTests('apps packages dev'),
+  unit: nodeTests('apps packages dev test/stand-ins'),
   api: nodeTests('test/api'),
+  screens: 'jest -c test/screens/jest.config.cjs',
   e2e: 'tsx test/e2e/build.ts && playwright test -c test/e2e',
 };
 

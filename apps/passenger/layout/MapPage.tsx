@@ -77,6 +77,7 @@ export function MapPage({ map, controls, actions, children }: Props) {
   return (
     <KeyboardAvoidingView behavior="padding" className="flex-1 bg-card">
       <View
+        testID="map-page"
         className="flex-1 overflow-hidden"
         // A screen under another is laid out with no height.
         onLayout={({ nativeEvent }) =>

@@ -1,0 +1,175 @@
+import { expect, jest, test } from '@jest/globals';
+import { eraseCache, queryCache } from '@ohtli/passenger/api/cache';
+import * as labels from '@ohtli/passenger/utils/labels';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { NativeModules, Platform, Text } from 'react-native';
+import MapView, { Polyline } from 'react-native-maps';
+import { quote, trip, tripSummary } from '../stand-ins/samples';
+import {
+  chooseDestination,
+  mounted,
+  press,
+  sees,
+  signedInPhone,
+  type,
+} from './support/phone';
+
+async function request() {
+  await press(/Continue · \$73/);
+  await press('Request');
+}
+
+async function searching() {
+  const phone = await signedInPhone();
+  await chooseDestination();
+  await request();
+  await sees('Finding your driver');
+  return phone;
+}
+
+test("a whole ride, on the phone's own map", async () => {
+  const { backend, play } = await searching();
+  expect(backend.received.requestTrip.quoteId).toBe(quote.id);
+
+  await play('assigned');
+  await sees('A12-BCD');
+  await mounted('map-car');
+  const map = screen.UNSAFE_getAllByType(MapView).at(-1);
+  expect(map.findByType(Polyline).props.coordinates.at(-1)).toEqual({
+    latitude: trip.pickup.lat,
+    longitude: trip.pickup.lng,
+  });
+
+  await play('arrived');
+  await sees('Your driver is here');
+  await play('started');
+  // An event that arrives late changes nothing.
+  await play('assigned');
+  await sees('15 min to go');
+  await play('completed');
+  await press('5 stars', 'radio');
+  await press('Send rating');
+  await sees('Where to?');
+  expect(backend.received.rateTrip).toMatchObject({ id: trip.id, rating: 5 });
+});
+
+async function pickOnTheSystemPicker(day, time) {
+  const picked = (text) => ({ timestamp: Date.parse(text), utcOffset: 0 });
+  if (Platform.OS === 'ios') {
+    return fireEventAsync(await mounted('when-picker'), 'change', {
+      nativeEvent: picked(`${day}T${time}Z`),
+    });
+  }
+  const { RNCDatePicker, RNCTimePicker } = NativeModules;
+  RNCDatePicker.open.mockResolvedValue({
+    action: 'dateSetAction',
+    ...picked(day),
+  });
+  // Android's time dialog keeps the day of the value that it is opened with.
+  RNCTimePicker.open.mockImplementation(async ({ value }) => ({
+    action: 'timeSetAction',
+    ...picked(`${new Date(value).toISOString().slice(0, 10)}T${time}Z`),
+  }));
+  await press(/Jul 12, 1:00/);
+}
+
+test("a booking from Madrid, on the phone's own picker", async () => {
+  const scheduledFor = '2027-07-15T14:00:00.000Z';
+  const { backend } = await signedInPhone();
+  await chooseDestination();
+  await press(/Schedule another time/);
+  await pickOnTheSystemPicker('2027-07-15', '08:00');
+  await press('Schedule');
+  await waitFor(() =>
+    expect(backend.received.createQuotes).toMatchObject({ scheduledFor })
+  );
+
+  const booked = { status: 'scheduled', scheduledFor };
+  backend.replies.requestTrip = { ...trip, ...booked };
+  backend.replies.listTrips = ({ status }) =>
+    status === 'scheduled' ? [{ ...tripSummary, ...booked }] : [];
+  await request();
+  await sees("It's booked.");
+  await sees(/Jul 15, 8:00/);
+});
+
+test('each screen of a ride waits on one request at most', async () => {
+  const { backend, play } = await signedInPhone();
+  await press(/Where to\?/);
+  await sees(trip.pickup.address);
+
+  backend.answersOnly = ['searchPlaces'];
+  await type('Destination', 'bellas artes');
+  await sees('Palacio de Bellas Artes');
+  backend.answersOnly = ['createQuotes'];
+  await press(/Palacio de Bellas Artes/);
+  await press(/Continue · \$73/);
+  backend.answersOnly = ['requestTrip'];
+  await press('Request');
+  await sees('Finding your driver');
+  await play('assigned');
+  await sees('A12-BCD');
+  await play('completed');
+  expect(await sees('We offset 0.79 kg of CO₂')).toHaveLength(1);
+});
+
+test('a position redraws the ETA, and no other text', async () => {
+  const { play } = await searching();
+  await play('assigned');
+  await sees('Arriving in 5 min');
+  await waitFor(() =>
+    expect(queryCache.isFetching() + queryCache.isMutating()).toBe(0)
+  );
+
+  // A component that renders again is given a new props object.
+  const before = new Set(
+    screen.UNSAFE_getAllByType(Text).map(({ props }) => props)
+  );
+  await play('nearer');
+  const redrawn = screen
+    .UNSAFE_getAllByType(Text)
+    .filter(({ props }) => !before.has(props));
+  expect(redrawn.map(({ props }) => props.children)).toEqual([
+    'Arriving in 2 min',
+    `600 m from ${trip.pickup.address}`,
+  ]);
+});
+
+test('Home appears from the cache before any reply', async () => {
+  const { backend, launch } = await signedInPhone();
+  await waitFor(async () =>
+    expect(await AsyncStorage.getItem('ohtli.cache')).toContain('Zócalo')
+  );
+
+  // The app is killed: its memory goes, and it writes nothing more.
+  const onDisk = await AsyncStorage.getItem('ohtli.cache');
+  await screen.unmountAsync();
+  await eraseCache();
+  const read = AsyncStorage.getItem.getMockImplementation();
+  const readAsItWas = async (key) =>
+    key === 'ohtli.cache' ? onDisk : read(key);
+  backend.answersOnly = [];
+  await AsyncStorage.getItem.withImplementation(readAsItWas, async () => {
+    await launch();
+    await sees(/, Ana$/);
+    await sees('Zócalo');
+  });
+});
+
+test('a screen that crashes is reported without her data, and she can carry on', async () => {
+  const { services } = await signedInPhone();
+  const quiet = jest.spyOn(console, 'error').mockImplementation(() => {});
+  const broken = jest.spyOn(labels, 'vehicleName').mockImplementation(() => {
+    throw new TypeError('Ana Torres');
+  });
+  await chooseDestination();
+  await sees('Something went wrong');
+  broken.mockRestore();
+  quiet.mockRestore();
+
+  const [[report]] = services.crashes.report.mock.calls;
+  expect(report.message + report.stack).not.toContain('Ana Torres');
+  await press('Retry');
+  await sees('Where to?');
+});
