@@ -32,6 +32,15 @@ export async function testDatabase(settings: Environment = {}) {
   return scratch;
 }
 
+/** So that no test's fares depend on the hour at which it runs. */
+async function evenOutTraffic({ db, cities }) {
+  await db.cities.update(
+    { trafficFactors: Array(24).fill(2.5) },
+    { where: {} }
+  );
+  await cities.load();
+}
+
 /** The simulated fleet starts off. */
 export async function startTestServer(settings: Environment = {}) {
   const { environment, discard } = await testDatabase(settings);
@@ -50,6 +59,7 @@ export async function startTestServer(settings: Environment = {}) {
       await discard();
     },
   };
+  await evenOutTraffic(server.ctx);
   return server;
 }
 
