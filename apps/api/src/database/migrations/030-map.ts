@@ -1,8 +1,6 @@
 // The imported map. Its routing graph is on disk, in a folder named by its id.
 
 export const map = `
-create extension if not exists pg_trgm;
-
 create table map_imports (
   serial integer generated always as identity primary key,
   id text not null,

@@ -89,7 +89,7 @@ export function categoryOf(tags: Tags): Category | undefined {
   // Every station has an article, so there it tells nothing.
   const isFamous =
     kind !== 'station' &&
-    (tags.wikidata ?? tags.wikipedia ?? tags.tourism === 'attraction');
+    (tags.wikidata || tags.wikipedia || tags.tourism === 'attraction');
   return {
     kind,
     words,

@@ -15,10 +15,9 @@ import {
 } from './readings';
 import { CONNECTORS, firstWords, splitAddress } from './split-address';
 
-/** Results come only from these. */
-export interface Cities {
-  names: string[];
-  nameAt(point: LatLng): string | undefined;
+interface City {
+  name: string;
+  holds(point: LatLng): boolean;
 }
 
 const SUGGESTIONS = 8;
@@ -94,19 +93,20 @@ export class PlaceSearch {
     );
   }
 
+  /** Only places inside `cities`, best first. */
   async find(
     text: string,
-    cities: Cities,
+    cities: City[],
     near?: LatLng
   ): Promise<Described[]> {
-    const { city, parts } = splitAddress(text, cities.names);
+    const { city, parts } = splitAddress(text, cities);
     const [head, ...rest] = parts;
     if (!head) return [];
     // A building's name may come before its street.
     const corners = parts.slice(0, 2).flatMap(cornerReadings);
     const houses = parts.slice(0, 2).flatMap(houseReadings);
 
-    const inCity = this.searchIn(cities, near, city);
+    const inCity = this.searchIn(city ? [city] : cities, near);
     const area = areaIn(inCity, [
       ...houses.map((house) => house.rest),
       ...rest,
@@ -132,11 +132,8 @@ export class PlaceSearch {
     return bestOf(found.flat(), area);
   }
 
-  private searchIn(cities: Cities, near?: LatLng, only?: string): Search {
-    const accepts = (point: LatLng) => {
-      const city = cities.nameAt(point);
-      return city !== undefined && city === (only ?? city);
-    };
+  private searchIn(cities: City[], near?: LatLng): Search {
+    const accepts = (point: LatLng) => cities.some((city) => city.holds(point));
     return { index: this.index, queries: this.queries, near, accepts };
   }
 }

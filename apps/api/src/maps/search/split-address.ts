@@ -3,10 +3,10 @@
 import { FILLERS, STREET_TYPES } from '../words/lexicon';
 import { plainText, readWords, wordsOf, type Word } from '../words/words';
 
-export interface SplitAddress {
+interface SplitAddress<City> {
   parts: Word[][];
-  /** One of the cities' names, if she gave it. It is not among the parts. */
-  city?: string;
+  /** If she named one. It is not among the parts. */
+  city?: City;
 }
 
 export const CONNECTORS = new Set(['y', 'e', 'con', 'esquina', 'entre']);
@@ -47,13 +47,18 @@ const canEndPart = ({ meant }: Word) =>
 /** No name needs more, and each one costs time. */
 export const firstWords = (text: string) => readWords(text).slice(0, 12);
 
-export function splitAddress(text: string, cityNames: string[]): SplitAddress {
-  const cities = cityNames.map((name) => ({ name, words: wordsOf(name) }));
+export function splitAddress<City extends { name: string }>(
+  text: string,
+  cities: City[]
+): SplitAddress<City> {
+  const citiesByWords = new Map(
+    cities.map((city) => [wordsOf(city.name).join(), city])
+  );
   const tidy = REWRITES.reduce(
     (rest, [from, to]) => rest.replace(from, to),
     plainText(text)
   );
-  const address: SplitAddress = { parts: [] };
+  const address: SplitAddress<City> = { parts: [] };
 
   for (const words of tidy.split(/[,;\n]/).map(firstWords)) {
     let part: Word[] = [];
@@ -66,10 +71,9 @@ export function splitAddress(text: string, cityNames: string[]): SplitAddress {
         .slice(index)
         .map(({ meant }) => meant)
         .join();
-      const city =
-        canStartPart && cities.find((each) => each.words.join() === rest);
+      const city = canStartPart && citiesByWords.get(rest);
       if (city) {
-        address.city = city.name;
+        address.city = city;
         break;
       }
       if (!before || (canStartPart && AREA_WORDS.has(word.meant)))

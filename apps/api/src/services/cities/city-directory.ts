@@ -1,5 +1,6 @@
 // Every city and its vehicle types, held in memory and reloaded on a change.
 import type { LatLng, VehicleKind } from '@ohtli/contract';
+import { bbox } from '@turf/bbox';
 import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 import type { Db } from '../../database/connection';
 import type { CityRow } from '../../database/models/cities';
@@ -9,6 +10,9 @@ export interface KnownCity extends CityRow {
   /** Only the active ones. */
   vehicleTypes: VehicleKind[];
 }
+
+export const isInCity = ({ lat, lng }: LatLng, { boundary }: CityRow) =>
+  booleanPointInPolygon([lng, lat], boundary);
 
 export class CityDirectory {
   private cities: KnownCity[] = [];
@@ -27,6 +31,8 @@ export class CityDirectory {
     if (load !== this.loads) return;
     this.cities = cities.map((city: CityRow) => ({
       ...city,
+      // With its box, a far point is ruled out without walking the outline.
+      boundary: { ...city.boundary, bbox: bbox(city.boundary) },
       vehicleTypes: types.filter(({ cityId }) => cityId === city.id),
     }));
   }
@@ -40,10 +46,8 @@ export class CityDirectory {
     return found(this.cities.find((city) => city.id === id));
   }
 
-  at({ lat, lng }: LatLng): KnownCity | undefined {
-    return this.active.find(({ boundary }) =>
-      booleanPointInPolygon([lng, lat], boundary)
-    );
+  at(point: LatLng): KnownCity | undefined {
+    return this.active.find((city) => isInCity(point, city));
   }
 
   /** The active city at a point, or a refusal that blames `field`. */

@@ -2,6 +2,7 @@
 import type { Bilingual, Lang, LatLng, Parsed, Place } from '@ohtli/contract';
 import type { Described } from '../../maps/search/found';
 import { briefly } from '../../maps/search/street-names';
+import { isInCity } from '../cities/city-directory';
 import type { Context } from '../context';
 
 const NEAR: Bilingual = { es: 'Cerca de', en: 'Near' };
@@ -23,10 +24,10 @@ export async function findPlaces(
   { q, lat, lng }: Parsed<'searchPlaces'>,
   language: Lang
 ): Promise<Place[]> {
-  const cities = {
-    names: ctx.cities.active.map(({ name }) => name),
-    nameAt: (point: LatLng) => ctx.cities.at(point)?.name,
-  };
+  const cities = ctx.cities.active.map((city) => ({
+    name: city.name,
+    holds: (point: LatLng) => isInCity(point, city),
+  }));
   const near =
     lat === undefined || lng === undefined ? undefined : { lat, lng };
   const found = await ctx.map.places.find(q, cities, near);
