@@ -43,6 +43,10 @@ export async function fitsQuotas(ctx: Context, quotas: Quota[], tx?: Tx) {
   return fits;
 }
 
+export async function isUsedUp(ctx: Context, quota: Quota) {
+  return (await count(ctx, quota, 0)).used >= quota.limit;
+}
+
 /** For when the thing that was counted did not happen. */
 export async function returnQuotas(ctx: Context, quotas: Quota[], tx?: Tx) {
   for (const quota of quotas) await count(ctx, quota, -1, tx);

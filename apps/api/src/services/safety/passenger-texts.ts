@@ -13,7 +13,7 @@ import {
 import { textQuotas, urgentTextQuotas } from '../accounts/text-quotas';
 import type { Context } from '../context';
 import { enqueue, type Job } from '../job';
-import { fitsQuotas, returnQuotas, type Quota } from '../quotas';
+import { fitsQuotas, isUsedUp, returnQuotas, type Quota } from '../quotas';
 import type { Consequence } from '../trips/consequence';
 
 interface News {
@@ -35,13 +35,13 @@ const newsJob = (news: News): Job<{ tripId: string }> => ({
     const trip = found(await ctx.db.trips.findByPk(tripId));
     const { phone, language } = found(await ctx.db.users.findByPk(trip.userId));
     const words = news.words(trip);
-    if (!words || !phone) return;
+    const limit = news.limit?.(trip);
+    if (!words || !phone || (limit && (await isUsedUp(ctx, limit)))) return;
 
     const urgent = news.lane === 'urgent';
     const quotas = urgent
       ? urgentTextQuotas(phone, 'check-in')
       : textQuotas(phone, phone);
-    if (news.limit) quotas.push(news.limit(trip));
     if (!(await fitsQuotas(ctx, quotas))) return;
     try {
       await ctx.sms.send({ to: phone, text: words[language] }, { urgent });
@@ -49,6 +49,8 @@ const newsJob = (news: News): Job<{ tripId: string }> => ({
       await returnQuotas(ctx, quotas);
       throw error;
     }
+    // Counted last, so that a server dying just before loses no text.
+    if (limit) await fitsQuotas(ctx, [limit]);
   },
 });
 
