@@ -1,5 +1,10 @@
 // The fares for a ride, her choice among them, and the step on to Confirm.
-import { parcelDetails, type Parcel, type Quote } from '@ohtli/contract';
+import {
+  isParcel,
+  parcelDetails,
+  type Parcel,
+  type Quote,
+} from '@ohtli/contract';
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { cityQuery } from '../api/places';
@@ -7,7 +12,6 @@ import { quotesQuery } from '../api/trips';
 import { useIsOffline } from '../store/connection';
 import { useRideDraft } from '../store/ride';
 import type { Routes } from '../types/routes';
-import { isParcel } from '../utils/labels';
 import { useCheckedForm } from './useCheckedForm';
 import { usePayMethod } from './usePayMethod';
 import { useScreens } from './useScreens';

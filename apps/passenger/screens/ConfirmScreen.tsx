@@ -1,4 +1,5 @@
 // The last look before she requests: the ride, its fare, music and safety.
+import { isParcel } from '@ohtli/contract';
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,7 +17,7 @@ import { MusicChoice } from '../sections/profile/MusicChoice';
 import { PinChoice } from '../sections/safety/PinChoice';
 import { useIsOffline } from '../store/connection';
 import type { ScreenProps } from '../types/routes';
-import { isParcel, wordingFor } from '../utils/labels';
+import { wordingFor } from '../utils/labels';
 
 export function ConfirmScreen({ route }: ScreenProps<'Confirm'>) {
   const { t } = useTranslation();

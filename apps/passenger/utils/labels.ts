@@ -1,7 +1,7 @@
 // Names for things that the server labels in Spanish, or not at all.
 import {
   nameOfMethod,
-  PARCEL_CODE,
+  isParcel,
   type PayMethod,
   type TripSummary,
   type VehicleTag,
@@ -22,12 +22,6 @@ export const vehicleName = ({ code, label }: VehicleTag): string =>
 /** `Efectivo`, `Visa •••• 4242` */
 export const methodName = (method: Omit<PayMethod, 'id'>): string =>
   nameOfMethod(method, i18next.language === 'en' ? 'en' : 'es');
-
-export const isParcel = ({
-  vehicleType,
-}: {
-  vehicleType: VehicleTag;
-}): boolean => vehicleType.code === PARCEL_CODE;
 
 /** Options for `t` that pick a key's `_parcel` wording for a package. */
 export const wordingFor = (ride: {

@@ -1,5 +1,11 @@
 // One row for each vehicle type, with its fare and how soon it can come.
-import { addSeconds, durationText, pesos, type Quote } from '@ohtli/contract';
+import {
+  addSeconds,
+  durationText,
+  isParcel,
+  pesos,
+  type Quote,
+} from '@ohtli/contract';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ActionButton } from '../../components/ActionButton';
@@ -11,7 +17,7 @@ import { Txt } from '../../components/Txt';
 import { VehicleArt } from '../../components/VehicleArt';
 import { useServerNow } from '../../hooks/useServerNow';
 import { clockText } from '../../utils/city-time';
-import { isParcel, vehicleName, wordingFor } from '../../utils/labels';
+import { vehicleName, wordingFor } from '../../utils/labels';
 
 function useTiming(quote: Quote): string {
   const { t } = useTranslation();
