@@ -93,6 +93,12 @@ test('a corner is found however it is joined', async () => {
   await assertFirst(['eje 4 y orizaba'], 'Eje 4 Sur y Orizaba', at(200, 600));
 });
 
+test('the number of a cross street is not a house number', async () => {
+  const places = await search('orizaba y avenida 2');
+  assert.equal(places[0].name, 'Orizaba y Av. 2');
+  assert.ok(places.every(({ kind }) => kind !== 'address'));
+});
+
 test('a "y" inside a name is not a corner', async () => {
   await assertFirst(['orozco y berra'], 'Calle Orozco y Berra');
   await assertFirst(

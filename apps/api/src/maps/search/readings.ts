@@ -1,7 +1,7 @@
 // The ways to read some words as a corner, or as a street and a number.
 import { isTelling } from '../words/lexicon';
 import { isNumber, type Word } from '../words/words';
-import { CONNECTORS } from './split-address';
+import { canEndName, CONNECTORS } from './split-address';
 
 export type CornerReading = [street: Word[], cross: Word[]];
 
@@ -66,6 +66,9 @@ export const houseReadings = (words: Word[]): HouseReading[] =>
       const leads = index === 0 && isNumber(written);
       const street = leads ? words.slice(1) : words.slice(0, index);
       const rest = leads ? [] : words.slice(index + 1);
-      return house && namesAStreet(street) ? { ...house, street, rest } : [];
+      const last = street.at(-1);
+      return house && namesAStreet(street) && last && canEndName(last)
+        ? { ...house, street, rest }
+        : [];
     })
     .slice(0, MOST_READINGS);

@@ -41,8 +41,8 @@ const AREA_WORDS = new Set([
 ]);
 
 // "Avenida Colonia del Valle" and "Puebla y Guadalajara" go on past these.
-const canEndPart = ({ meant }: Word) =>
-  !FILLERS.has(meant) && !STREET_TYPES.has(meant) && !CONNECTORS.has(meant);
+export const canEndName = ({ meant }: Word) =>
+  !FILLERS.has(meant) && !STREET_TYPES.has(meant) && meant !== 'eje';
 
 /** No name needs more, and each one costs time. */
 export const firstWords = (text: string) => readWords(text).slice(0, 12);
@@ -65,7 +65,7 @@ export function splitAddress<City extends { name: string }>(
     for (const [index, word] of words.entries()) {
       const before = words[index - 1];
       const canStartPart = before
-        ? canEndPart(before)
+        ? canEndName(before)
         : address.parts.length > 0;
       const rest = words
         .slice(index)

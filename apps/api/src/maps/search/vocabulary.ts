@@ -59,8 +59,10 @@ export class Vocabulary {
   /** Two words for one that means nothing, if she missed the space bar. */
   separated(word: Word, isLast: boolean): Word[] {
     const { written } = word;
-    if (isNumber(word.meant) || this.meaningsOf(word, isLast).size > 0)
-      return [word];
+    const isPlausible = [...this.meaningsOf(word, isLast).values()].some(
+      (likeness) => likeness > LIKENESS.twoSlips
+    );
+    if (isPlausible || isNumber(word.meant)) return [word];
     for (const strayLetters of [0, 1]) {
       for (let cut = 2; cut + strayLetters <= written.length - 3; cut += 1) {
         const halves = [
