@@ -10,6 +10,7 @@ import { Page } from '../layout/Page';
 import { TripActions } from '../sections/history/TripActions';
 import { TripRating } from '../sections/history/TripRating';
 import { TripRecap } from '../sections/history/TripRecap';
+import { TripMoney } from '../sections/payments/TripMoney';
 import type { ScreenProps } from '../types/routes';
 import { wordingFor } from '../utils/labels';
 
@@ -32,6 +33,7 @@ export function TripDetailScreen({ route }: ScreenProps<'TripDetail'>) {
         {(trip) => (
           <>
             <TripRecap trip={trip} polyline={whole?.polyline} />
+            <TripMoney trip={trip} />
             <TripRating trip={trip} />
             <TripActions trip={trip} />
           </>

@@ -20,6 +20,7 @@ export class PassengerApp {
     this.page.getByText(words).filter({ visible: true });
 
   press = (name: string | RegExp) => this.button(name).click();
+  openTab = (name: string) => this.page.getByRole('tab', { name }).click();
   sees = (words: string | RegExp) =>
     expect(this.text(words).first()).toBeVisible();
 

@@ -12,6 +12,11 @@ export function AccountMenus() {
     <>
       <Menu title={t('account.settings')}>
         <MenuRow
+          icon="card-outline"
+          title={t('payments.title')}
+          onPress={() => navigate('PaymentMethods')}
+        />
+        <MenuRow
           icon="bookmark-outline"
           title={t('places.title')}
           onPress={() => navigate('SavedPlaces')}

@@ -20,6 +20,7 @@ function TypePickup({ look }: { look: 'primary' | 'secondary' }) {
 
 export function NotServedHere() {
   const { t } = useTranslation();
+  const screens = useScreens();
   return (
     <>
       <Notice
@@ -29,6 +30,11 @@ export function NotServedHere() {
         text={t('home.outsideHint')}
       />
       <TypePickup look="secondary" />
+      <ActionButton
+        look="link"
+        label={t('support.contact')}
+        onPress={() => screens.navigate('Support')}
+      />
     </>
   );
 }
