@@ -5,7 +5,7 @@ import { kept, queryCache } from './cache';
 import { call } from './client';
 import { pagedQuery } from './paging';
 
-// Nothing announces an answer, so she looks for one while a screen is open.
+// Nothing announces an answer, so the app looks for one while a screen is open.
 const AWAITING_ANSWER = { staleTime: 0, refetchInterval: 30_000 };
 
 export const ticketsQuery = {

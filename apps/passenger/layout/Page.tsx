@@ -47,6 +47,8 @@ export function Page({
       {scroll ? (
         <ScrollView
           ref={scroller}
+          // A page of text alone can still be scrolled by keyboard.
+          tabIndex={0}
           onContentSizeChange={() =>
             followsEnd && scroller.current?.scrollToEnd({ animated: false })
           }

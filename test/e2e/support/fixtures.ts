@@ -4,8 +4,9 @@ import { clearTheStreets } from '../../support/people';
 import { startTestServer, type TestServer } from '../../support/server';
 import { PassengerApp } from './passenger-app';
 
-// Chromium itself logs every refusal and lost connection, which tests provoke.
-const NETWORK_NOISE = /^(Failed to load resource|WebSocket connection)/;
+// Chromium and the map log every refusal and lost connection, which tests provoke.
+const NETWORK_NOISE =
+  /^(Failed to load resource|WebSocket connection|TypeError: Failed to fetch)/;
 
 export const test = base.extend<{ app: PassengerApp }, { server: TestServer }>({
   server: [

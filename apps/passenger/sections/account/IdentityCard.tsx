@@ -16,7 +16,6 @@ export function IdentityCard() {
   const { name = '', phone = '', email } = useQuery(profileQuery).data ?? {};
   return (
     <Tap
-      aria-label={`${name}. ${t('account.editProfile')}`}
       onPress={() => screens.navigate('PersonalDetails')}
       style={raised}
       className="flex-row items-center gap-3 rounded-card bg-card p-4"
@@ -36,8 +35,11 @@ export function IdentityCard() {
             {email}
           </Txt>
         )}
+        <Txt kind="small" tone="action">
+          {t('account.editProfile')}
+        </Txt>
       </View>
-      <Glyph name="create-outline" colour="action" />
+      <Glyph name="chevron-forward" size={18} colour="muted" />
     </Tap>
   );
 }

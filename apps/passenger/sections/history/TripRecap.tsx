@@ -48,8 +48,8 @@ export function TripRecap({ trip, polyline }: Props) {
             detail={spacedPhone(phone)}
           />
         )}
-        <DriverRow trip={trip} />
       </Panel>
+      <DriverRow trip={trip} />
     </>
   );
 }

@@ -6,11 +6,13 @@ import { ListRow } from '../../components/ListRow';
 import { Skeleton } from '../../components/Skeleton';
 import { Txt } from '../../components/Txt';
 import { usePlaceChoice } from '../../hooks/usePlaceChoice';
+import { useScreens } from '../../hooks/useScreens';
 import type { Stop } from '../../types/routes';
 import { labelRow } from '../places/label-row';
 
 export function UsualPlaces({ stop, most }: { stop: Stop; most?: number }) {
   const { t } = useTranslation();
+  const screens = useScreens();
   const { choosePoint } = usePlaceChoice(stop);
   const saved = useQuery(savedPlacesQuery);
   const recent = useQuery(recentPlacesQuery);
@@ -37,11 +39,23 @@ export function UsualPlaces({ stop, most }: { stop: Stop; most?: number }) {
         onPress={() => choosePoint(point)}
       />
     ));
-  const rows = [...savedRows, ...recentRows].slice(0, most);
-  if (rows.length > 0) return rows;
+  const invitation = saved.data?.length === 0 && (
+    <ListRow
+      key="invitation"
+      icon="bookmark-outline"
+      title={t('places.invite')}
+      onPress={() => screens.navigate('SavedPlaces')}
+    />
+  );
+  const rows = [...savedRows, ...recentRows];
   return (
-    <Txt kind="secondary" className="py-2">
-      {t('search.tip')}
-    </Txt>
+    <>
+      {rows.length === 0 && (
+        <Txt kind="secondary" className="py-2">
+          {t('search.tip')}
+        </Txt>
+      )}
+      {[...rows, invitation].slice(0, most)}
+    </>
   );
 }

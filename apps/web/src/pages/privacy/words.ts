@@ -27,7 +27,7 @@ export const WORDS = inPageLanguage({
         heading: 'Quién más los recibe',
         paragraphs: [
           'Tu conductor ve tu primer nombre, tu ruta y tu música, pero no tu número. Quien abre un enlace de tu viaje ve tu primer nombre y dónde va el auto; si pides ayuda, también dónde estás tú.',
-          'Tu empresa ve los viajes que cargas a su cuenta.',
+          'Tu empresa ve los viajes que cargas a su cuenta, con tu nombre, tu celular, el origen y el destino.',
           'PayPal procesa los pagos con tarjeta y con PayPal. Tu compañía telefónica entrega los SMS. Apple o Google dibujan el mapa de la app, y Google recibe los informes de fallas, sin tus datos personales.',
           'Una autoridad, solo cuando la ley nos obliga.',
         ],
@@ -77,7 +77,7 @@ export const WORDS = inPageLanguage({
         heading: 'Who else receives it',
         paragraphs: [
           'Your driver sees your first name, route and music, but not your number. Whoever opens a link to your trip sees your first name and where the car is; if you ask for help, also where you are.',
-          'Your company sees the trips that you charge to its account.',
+          'Your company sees the trips that you charge to its account, with your name, number, pickup and destination.',
           "PayPal processes card and PayPal payments. Your carrier delivers our texts. Apple or Google draws the app's map, and Google receives crash reports, without your personal data.",
           'An authority, only when the law requires it.',
         ],
