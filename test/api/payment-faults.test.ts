@@ -131,6 +131,17 @@ for (const fault of ['refuse', 'deny']) {
   });
 }
 
+test('a release whose reply is lost enters the ledger at once', async () => {
+  const { ana, request } = await readyToRequest();
+  const { id, fare } = await request();
+  faults.inject('release', 'lose_reply');
+  await ana.call('cancelTrip', { id, acceptedFee: 0 });
+  assert.deepEqual(await timelineUpTo(ana, id, 'released'), [
+    ['held', fare],
+    ['released', fare],
+  ]);
+});
+
 test('after a time-out, asking again takes up the same hold', async () => {
   const { request, trips, holds } = await readyToRequest();
   await timeOut(request, 'stall_reply');

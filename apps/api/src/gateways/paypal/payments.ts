@@ -11,7 +11,8 @@ type Payments = Pick<
 >;
 
 const FAILED = ['DENIED', 'DECLINED', 'FAILED', 'CANCELLED'];
-const HOLDING = ['CREATED', 'PENDING'];
+const isHolding = ({ status }: Movement) =>
+  ['CREATED', 'PENDING'].includes(status);
 
 function outcomeOf(movement?: Movement): StepOutcome {
   if (!movement || FAILED.includes(movement.status)) return 'refused';
@@ -61,12 +62,13 @@ export function payPalPayments(rest: PayPalRest): Payments {
       const { authorizations } = await readOrder(rest, orderId).catch(asLapsed);
       const [first] = authorizations;
       if (!first || first.status === 'DENIED') return 'refused';
-      if (!authorizations.some(({ status }) => HOLDING.includes(status))) {
-        return 'done';
-      }
+      if (!authorizations.some(isHolding)) return 'done';
       // A renewal can't be voided itself: it goes with the first authorization.
       const voided = await act(`authorizations/${first.id}/void`, key, {});
-      return voided ? 'done' : 'pending';
+      if (voided) return 'done';
+      // "Previously voided" is a decline too, when our first reply was lost.
+      const after = await readOrder(rest, orderId);
+      return after.authorizations.some(isHolding) ? 'pending' : 'done';
     },
 
     async refund({ key, orderId, amount }) {
