@@ -13,6 +13,7 @@ const SUITES = {
   unit: nodeTests('apps packages dev test/stand-ins'),
   api: nodeTests('test/api'),
   screens: 'jest -c test/screens/jest.config.cjs',
+  faults: nodeTests('test/faults'),
   e2e: 'tsx test/e2e/build.ts && playwright test -c test/e2e',
 };
 

@@ -81,11 +81,12 @@ export async function createOhtli(parts: ServerParts): Promise<OhtliServer> {
     async close() {
       const drained = promisify(http.close.bind(http))();
       // Clients reconnect to another server, and catch up there.
-      sockets.close();
+      const hungUp = promisify(sockets.close.bind(sockets))();
       for (const socket of sockets.clients) socket.terminate();
       // A connection that was busy would otherwise be kept alive.
       const closing = setInterval(() => http.closeIdleConnections(), 50);
       await drained.finally(() => clearInterval(closing));
+      await hungUp;
       await closeContext(ctx);
     },
   };

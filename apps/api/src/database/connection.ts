@@ -31,10 +31,14 @@ export interface Db extends Models {
   close(): Promise<void>;
 }
 
-export async function openDatabase(address: string): Promise<Db> {
+export async function openDatabase(
+  address: string,
+  session: pg.ClientConfig = {}
+): Promise<Db> {
   await (await connectClient(address)).end();
   const sequelize = new Sequelize(withUser(address), {
     logging: false,
+    dialectOptions: { keepAlive: true, ...session },
     pool: { max: 10, acquire: 15_000 },
     define: { underscored: true, timestamps: false, freezeTableName: true },
   });

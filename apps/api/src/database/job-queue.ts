@@ -1,4 +1,5 @@
 // Work that must happen even if this server dies, kept by pg-boss.
+import { DAY_S } from '@ohtli/contract';
 import PgBoss from 'pg-boss';
 import type { Logger } from 'pino';
 import type { Db, Tx } from './connection';
@@ -12,6 +13,22 @@ export interface JobOrder {
   name: string;
   args: object;
 }
+
+const PATIENT: PgBoss.SendOptions = {
+  // Longer than any gateway waits, so only a dead server's job expires.
+  expireInSeconds: 60,
+  // Doubling from a second, this keeps trying for about two days.
+  retryLimit: 17,
+  retryDelay: 1,
+  retryBackoff: true,
+};
+
+// Doubling would keep an emergency's text waiting as long again as an outage.
+const INSISTENT: PgBoss.SendOptions = {
+  expireInSeconds: 15,
+  retryLimit: DAY_S / 3,
+  retryDelay: 3,
+};
 
 export class JobQueue {
   readonly boss: PgBoss;
@@ -49,12 +66,7 @@ export class JobQueue {
   /** The job exists if and only if `tx` commits. */
   async add(lane: Lane, order: JobOrder, tx: Tx): Promise<void> {
     await this.boss.send(lane, order, {
-      // Longer than any gateway waits, so only a dead server's job expires.
-      expireInSeconds: 60,
-      // Doubling from a second, this keeps trying for about two days.
-      retryLimit: 17,
-      retryDelay: 1,
-      retryBackoff: true,
+      ...(lane === 'urgent' ? INSISTENT : PATIENT),
       db: {
         executeSql: async (text, values: unknown[]) => ({
           rows: await this.db.rows(

@@ -10,8 +10,11 @@ import type { Context, ServerParts } from './context';
 import { Tracker } from './dispatch/tracker';
 
 export async function openContext(parts: ServerParts): Promise<Context> {
-  const { settings, log } = parts;
-  const db = await openDatabase(settings.DATABASE_URL);
+  const { settings, log, clock } = parts;
+  const db = await openDatabase(settings.DATABASE_URL, {
+    // A machine that dies closes no connection, and would keep its locks for hours.
+    idle_in_transaction_session_timeout: 10_000,
+  });
   await migrateDatabase(db);
   const map = await StreetMap.open(db, settings.MAP_DIR);
   if (!map.ready) log.warn('There is no map. Run map:import, then restart.');
@@ -20,14 +23,19 @@ export async function openContext(parts: ServerParts): Promise<Context> {
   const bus = new Bus(db, settings.DATABASE_URL, background);
   const jobs = new JobQueue(db, log);
   const cities = new CityDirectory(db);
-  const tracker = new Tracker(db);
+  const tracker = new Tracker(db, clock.now());
 
   const reloadCities = () =>
     background.run('Loading cities', () => cities.load());
   bus.on('cities', reloadCities);
   bus.on('gap', reloadCities);
+  background.every(
+    1000,
+    'Loading cities',
+    () => cities.failed && cities.load()
+  );
   bus.on('shift', ({ driverId }) => tracker.forgetLeg(driverId));
-  bus.on('gap', () => tracker.forgetAllLegs());
+  bus.on('gap', () => tracker.resume(clock.now()));
 
   await jobs.start();
   await bus.start();

@@ -17,10 +17,22 @@ export const isInCity = ({ lat, lng }: LatLng, { boundary }: CityRow) =>
 export class CityDirectory {
   private cities: KnownCity[] = [];
   private loads = 0;
+  /** A change has yet to be read, because the last try failed. */
+  failed = false;
 
   constructor(private readonly db: Db) {}
 
   async load(): Promise<void> {
+    this.failed = false;
+    try {
+      await this.read();
+    } catch (error) {
+      this.failed = true;
+      throw error;
+    }
+  }
+
+  private async read(): Promise<void> {
     const load = ++this.loads;
     const cities = await this.db.cities.findAll({ order: ['name'], raw: true });
     const types = await this.db.vehicleTypes.findAll({

@@ -40,7 +40,11 @@ export class Tracker {
   });
   private unsaved: Sighting[] = [];
 
-  constructor(private readonly db: Db) {}
+  constructor(
+    private readonly db: Db,
+    /** Since this server started, or last lost the database. */
+    public listeningSince: Date
+  ) {}
 
   trackOf(driverId: string): Track {
     return this.tracks.memo(driverId);
@@ -62,7 +66,9 @@ export class Tracker {
     delete this.tracks.peek(driverId)?.leg;
   }
 
-  forgetAllLegs(): void {
+  /** After a break in which any trip may have changed. */
+  resume(now: Date): void {
+    this.listeningSince = now;
     for (const driverId of this.tracks.keys()) this.forgetLeg(driverId);
   }
 

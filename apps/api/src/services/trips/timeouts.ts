@@ -1,5 +1,5 @@
 // No trip waits for ever: not for its hour, a driver, or a silent car.
-import { WAITS } from '@ohtli/contract';
+import { secondsBetween, WAITS } from '@ohtli/contract';
 import { raiseAlert } from '../safety/alerts';
 import { cancelForDriver } from './cancellation';
 import { tripDeadline } from './deadline';
@@ -27,14 +27,25 @@ function driverSilentFor(seconds: number) {
       select driver_id from driver_positions where heard_at <= ${since})`;
 }
 
-export const dropSilentDrivers = tripDeadline(
+/** After an outage every car looks silent, so they get time to reconnect. */
+const silenceDeadline: typeof tripDeadline = (isDue, act) => {
+  const sweep = tripDeadline(isDue, act);
+  return async (ctx) => {
+    const heardS = secondsBetween(ctx.tracker.listeningSince, ctx.clock.now());
+    return ctx.bus.listening && heardS >= WAITS.silenceWhileFree
+      ? sweep(ctx)
+      : 0;
+  };
+};
+
+export const dropSilentDrivers = silenceDeadline(
   `status in ('driver_assigned', 'driver_arrived')
     and ${driverSilentFor(WAITS.silenceBeforePickup)}`,
   (ctx, trip, tx) =>
     cancelForDriver(ctx, trip, { actor, note: 'driver_silent' }, tx)
 );
 
-export const flagStalledRides = tripDeadline(
+export const flagStalledRides = silenceDeadline(
   `status = 'in_progress' and stalled_at is null
     and ${driverSilentFor(WAITS.silenceDuringRide)}`,
   async (ctx, trip, tx) => {
