@@ -64,3 +64,9 @@ export async function startTestServer(settings: Environment = {}) {
 }
 
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
+
+/** From now on, its time moves only when it is advanced. */
+export function stopClock({ ctx: { clock } }: TestServer) {
+  const stoppedAt = Date.now();
+  clock.now = () => new Date(stoppedAt + clock.aheadS * 1000);
+}

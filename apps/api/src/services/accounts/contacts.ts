@@ -12,6 +12,8 @@ const findContacts = (ctx: Context, userId: string, tx?: Tx) =>
     where: { userId },
     order: ['createdAt'],
     transaction: tx,
+    // So that none is removed while a link to her is being made.
+    lock: tx?.LOCK.KEY_SHARE,
   });
 
 export async function contactsOf(ctx: Context, userId: string, tx?: Tx) {
