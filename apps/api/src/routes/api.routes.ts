@@ -13,7 +13,7 @@ import { consoleEndpoints } from '@ohtli/contract/console';
 import { json, raw, Router, type RequestHandler } from 'express';
 import { ipKeyGenerator } from 'express-rate-limit';
 import { handlers } from '../controllers';
-import { checked } from '../errors/refusal';
+import { checked, Refusal } from '../errors/refusal';
 import { admit } from '../middleware/guards';
 import { languageOf } from '../middleware/language';
 import { throttle } from '../middleware/throttle';
@@ -37,6 +37,7 @@ const answer =
   (ctx: Context, endpoint: Endpoint, handle: AnyHandler): RequestHandler =>
   async (request, response) => {
     const sent = (hasBody(endpoint) ? request.body : request.query) as object;
+    if (Array.isArray(sent)) throw new Refusal('unreadable_request');
     const upload = endpoint.upload && { file: request.body ?? Buffer.of() };
     const data = await handle(ctx, {
       caller: response.locals.caller,
@@ -55,7 +56,8 @@ const answer =
 export function apiRoutes(ctx: Context): Router {
   const routes = Router();
   const limit = throttle(ctx.settings.REQUESTS_PER_MINUTE);
-  const readJson = json({ limit: LIMITS.bodyBytes });
+  // Whatever its label: a body that was passed over would look like no change.
+  const readJson = json({ limit: LIMITS.bodyBytes, type: () => true });
   const readFile = raw({ limit: LIMITS.uploadBytes, type: () => true });
   const served = { ...endpoints, ...consoleEndpoints };
 
