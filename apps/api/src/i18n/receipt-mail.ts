@@ -12,6 +12,7 @@ import {
 } from '@ohtli/contract';
 import escapeHtml from 'escape-html';
 import type { Dated } from '../utils/dated';
+import { oneLine } from './one-line';
 
 const WORDS = {
   es: {
@@ -104,7 +105,10 @@ function sectionsOf({ trip, method, due }: Settled, language: Lang): Sections {
 
 const asText = (sections: Sections) =>
   Object.entries(sections).map(([heading, rows]) =>
-    [heading, ...Object.entries(rows).map((row) => row.join(': '))].join('\n')
+    [
+      heading,
+      ...Object.entries(rows).map((row) => oneLine(row.join(': '))),
+    ].join('\n')
   );
 
 const htmlRow = ([name, value]: [string, string]) => `<tr>

@@ -6,6 +6,7 @@ import {
   type DriverPublic,
   type LinkOrigin,
 } from '@ohtli/contract';
+import { oneLine } from './one-line';
 
 /** Only letters, so that no one can text a stranger a link as her own name. */
 function senderOf(name: string): Bilingual {
@@ -14,7 +15,7 @@ function senderOf(name: string): Bilingual {
 }
 
 export function vehicleText(driver: DriverPublic): Bilingual {
-  const car = `${driver.vehicleMake} ${driver.vehicleColor}`;
+  const car = oneLine(`${driver.vehicleMake} ${driver.vehicleColor}`);
   return {
     es: `${car}, placas ${driver.plate}`,
     en: `${car}, plate ${driver.plate}`,

@@ -1,6 +1,7 @@
 // The operator's mail about tickets and leads, in Spanish. Who wrote a ticket
 // stays in the console.
 import type { Lead, Ticket, TicketTopic } from '@ohtli/contract';
+import { oneLine } from './one-line';
 
 type Quoted = Pick<Ticket, 'number' | 'topic' | 'tripId' | 'message'>;
 
@@ -41,8 +42,8 @@ export const leadMail = (lead: Omit<Lead, 'createdAt'>) => ({
   subject: 'Una empresa pide informes',
   replyTo: lead.contactEmail,
   text: [
-    `Empresa: ${lead.companyName}`,
-    `Contacto: ${lead.contactName}`,
+    `Empresa: ${oneLine(lead.companyName)}`,
+    `Contacto: ${oneLine(lead.contactName)}`,
     `Correo: ${lead.contactEmail}`,
     `Tamaño de la flotilla: ${lead.fleetSize}`,
   ].join('\n'),
