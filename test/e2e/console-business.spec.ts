@@ -41,14 +41,21 @@ test('a statement is previewed and applied, and a short deposit is settled by ha
   expect(await ana.call('listDues')).toEqual([]);
 });
 
-test("a company's account is opened, used by an employee, and exported", async ({
+test('a lead becomes an account, which an employee uses, and its month is exported', async ({
   desk,
   page,
   server,
 }) => {
   const ana = await newPassenger(server, { name: 'Sofía Lara' });
+  await ana.call('submitCompanyLead', {
+    companyName: 'Textiles del Bajío',
+    contactName: ana.name,
+    contactEmail: 'sofia@textiles.example',
+    fleetSize: 40,
+  });
   await desk.open('Companies');
-  await desk.act('Open account', { Name: 'Textiles del Bajío' });
+  await desk.tab('Leads');
+  await desk.act('Open account', {}, desk.row('Textiles del Bajío'));
   await desk.act('Link employee', { Phone: ana.phone });
   const trip = await finishedRide(server, ana, 'corporate');
 
@@ -61,4 +68,30 @@ test("a company's account is opened, used by an employee, and exported", async (
 
   await desk.act('Unlink', {}, desk.row('Sofía Lara'));
   expect(await methodOfKind(ana, 'corporate')).toBeUndefined();
+});
+
+test('a ticket is answered and closed, and she gets the answer', async ({
+  desk,
+  page,
+  server,
+}) => {
+  const ana = await newPassenger(server);
+  const { id, number } = await ana.call('createTicket', {
+    topic: 'lost_item',
+    message: 'Olvidé mi paraguas',
+  });
+  await desk.open('Support');
+  await page.getByRole('searchbox').fill(`#${number}`);
+  await expect(page).toHaveURL(/q=/);
+  await desk.row('Olvidé mi paraguas').click();
+
+  await desk.fill({ Answer: 'Ya lo tenemos en la oficina' });
+  await desk.press('Send');
+  await desk.sees('Answered');
+  await expect(page.getByLabel('Answer')).toBeEmpty();
+  await desk.act('Close ticket');
+  expect(await ana.call('getTicket', { id })).toMatchObject({
+    status: 'closed',
+    replies: [{ author: 'operator', message: 'Ya lo tenemos en la oficina' }],
+  });
 });

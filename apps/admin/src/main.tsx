@@ -11,9 +11,10 @@ import { LOGO_URL } from './components/Wordmark';
 import { NoticeStack } from './layout/NoticeStack';
 import { consoleRouter } from './router';
 
+document.getElementById('icon')?.setAttribute('href', LOGO_URL);
+
 createRoot(document.getElementById('root') as HTMLElement).render(
   <StrictMode>
-    <link rel="icon" href={LOGO_URL} />
     <QueryClientProvider client={replies}>
       <RouterProvider router={consoleRouter} />
     </QueryClientProvider>

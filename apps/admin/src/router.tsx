@@ -10,6 +10,8 @@ import { DriverPage } from './pages/drivers/DriverPage';
 import { DriversPage } from './pages/drivers/DriversPage';
 import { NowPage } from './pages/now/NowPage';
 import { SignInPage } from './pages/sign-in/SignInPage';
+import { TicketPage } from './pages/support/TicketPage';
+import { TicketsPage } from './pages/support/TicketsPage';
 import { AuditPage } from './pages/team/AuditPage';
 import { TeamPage } from './pages/team/TeamPage';
 import { TransfersPage } from './pages/transfers/TransfersPage';
@@ -33,6 +35,8 @@ export const consoleRouter = createBrowserRouter(
         { path: 'trips/:id', Component: TripPage },
         { path: 'drivers', Component: DriversPage },
         { path: 'drivers/:id', Component: DriverPage },
+        { path: 'support', Component: TicketsPage },
+        { path: 'support/:id', Component: TicketPage },
         { path: 'transfers', Component: TransfersPage },
         { path: 'companies', Component: CompaniesPage },
         { path: 'companies/:id', Component: CompanyPage },

@@ -15,6 +15,7 @@ const PAGES = [
   { group: 'operation', name: 'now', icon: icons.pulseOutline },
   { group: 'operation', name: 'trips', icon: icons.navigateOutline },
   { group: 'operation', name: 'drivers', icon: icons.carOutline },
+  { group: 'operation', name: 'support', icon: icons.chatbubblesOutline },
   { group: 'business', name: 'transfers', icon: icons.swapHorizontalOutline },
   { group: 'business', name: 'companies', icon: icons.businessOutline },
   { group: 'setup', name: 'cities', icon: icons.mapOutline },

@@ -7,6 +7,7 @@ import { cityTexts } from './cities';
 import { commonTexts } from './common';
 import { moneyTexts } from './money';
 import { rideTexts } from './rides';
+import { supportTexts } from './support';
 import { teamTexts } from './team';
 import { side, type InOneLanguage } from './wording';
 
@@ -16,6 +17,7 @@ const texts = {
   ...commonTexts,
   ...moneyTexts,
   ...rideTexts,
+  ...supportTexts,
   ...teamTexts,
 };
 

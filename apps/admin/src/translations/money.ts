@@ -46,7 +46,7 @@ export const moneyTexts = {
       'CSV o texto, tal como lo exporta el banco',
       'CSV or text, just as the bank exports it',
     ],
-    reaches: ['Llega hasta el {{day}}', 'It reaches {{day}}'],
+    reaches: ['Movimientos hasta el {{day}}', 'Movements up to {{day}}'],
     late: [
       'Transferencias que ya debían aparecer y no están: {{total}}. Al aplicarlo se vuelven adeudos, así que sube antes los estados de cuenta anteriores.',
       'Transfers that should be in by now and are not: {{total}}. Applying this makes them debts, so upload any earlier statements first.',
@@ -148,6 +148,12 @@ export const moneyTexts = {
       accounts: ['Cuentas', 'Accounts'],
       leads: ['Solicitudes', 'Leads'],
     },
+    contact: ['Contacto', 'Contact'],
+    fleetSize: ['Tamaño de flota', 'Fleet size'],
+    noLeads: [
+      'Aquí llegan las empresas que llenan el formulario de la app.',
+      "Companies that fill in the app's form arrive here.",
+    ],
     month: ['Mes', 'Month'],
     download: ['Descargar CSV', 'Download CSV'],
   },

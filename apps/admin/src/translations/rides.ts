@@ -91,6 +91,7 @@ export const rideTexts = {
       operator: ['Desde la consola', 'From the console'],
     },
     systemNotes: {
+      wrong_pin: ['Falló el PIN cinco veces', 'Got the PIN wrong five times'],
       driver_silent: [
         'El conductor dejó de responder',
         'The driver went silent',

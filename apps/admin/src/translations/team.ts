@@ -1,5 +1,7 @@
 // Texts of the team and its audit trail.
 import type { ChangeName } from '@ohtli/contract/console';
+import { cityTexts } from './cities';
+import { commonTexts } from './common';
 import type { Wording } from './wording';
 
 const actions = {
@@ -26,7 +28,35 @@ const actions = {
   renameCompany: ['Renombró una empresa', 'Renamed a company'],
   linkEmployee: ['Vinculó a un empleado', 'Linked an employee'],
   unlinkEmployee: ['Desvinculó a un empleado', 'Unlinked an employee'],
+  answerTicket: ['Respondió un caso', 'Answered a ticket'],
+  closeTicket: ['Cerró un caso', 'Closed a ticket'],
 } satisfies Record<ChangeName, [string, string]>;
+
+const { name, email } = commonTexts.common;
+const { cities, traffic, vehicles } = cityTexts;
+const { seats, baseFare, perKm, perMin, minFare, co2PerKm } = vehicles;
+
+const fields = {
+  name,
+  email,
+  seats,
+  baseFare,
+  perKm,
+  perMin,
+  minFare,
+  co2PerKm,
+  label: name,
+  active: ['Se ofrece', 'Offered'],
+  timezone: cities.timezone,
+  paymentKinds: cities.methods,
+  trafficFactors: traffic.title,
+  boundaryId: ['Límite nuevo', 'New boundary'],
+  tripId: ['Viaje', 'Trip'],
+  userId: ['Empleado', 'Employee'],
+  matched: ['Viajes pagados', 'Trips paid'],
+  amount: ['Monto', 'Amount'],
+  reaches: ['Hasta', 'Up to'],
+} satisfies Wording;
 
 export const teamTexts = {
   team: {
@@ -68,6 +98,9 @@ export const teamTexts = {
     details: ['Datos', 'Values'],
     unconfirmed: ['Sin confirmar', 'Unconfirmed'],
     empty: ['Aún no hay cambios.', 'Nothing has been changed yet.'],
+    yes: ['sí', 'yes'],
+    no: ['no', 'no'],
     actions,
+    fields,
   },
 } satisfies Wording;

@@ -6,6 +6,7 @@ import { companyEndpoints } from './companies';
 import { fleetEndpoints } from './drivers';
 import { nowEndpoints } from './now';
 import { operatorEndpoints } from './operators';
+import { helpDeskEndpoints } from './support';
 import { transferEndpoints } from './transfers';
 import { tripDeskEndpoints } from './trips';
 
@@ -15,6 +16,7 @@ export * from './companies';
 export * from './drivers';
 export * from './now';
 export * from './operators';
+export * from './support';
 export * from './transfers';
 export * from './trips';
 export * from './typed-amount';
@@ -24,6 +26,7 @@ export const consoleEndpoints = {
   ...cityEndpoints,
   ...companyEndpoints,
   ...fleetEndpoints,
+  ...helpDeskEndpoints,
   ...nowEndpoints,
   ...operatorEndpoints,
   ...transferEndpoints,

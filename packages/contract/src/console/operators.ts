@@ -32,6 +32,33 @@ const operatorSchema = z.object({
 });
 export type Operator = z.infer<typeof operatorSchema>;
 
+/**
+ * What the audit trail keeps of a change's input and reply. It outlives
+ * passengers' accounts, so there is no phone and no free text.
+ */
+export const AUDITED_FIELDS = [
+  'name',
+  'email',
+  'timezone',
+  'paymentKinds',
+  'boundaryId',
+  'trafficFactors',
+  'label',
+  'seats',
+  'baseFare',
+  'perKm',
+  'perMin',
+  'minFare',
+  'co2PerKm',
+  'active',
+  'tripId',
+  'userId',
+  'matched',
+  'amount',
+  'reaches',
+] as const;
+export type AuditedField = (typeof AUDITED_FIELDS)[number];
+
 const auditEntrySchema = z.object({
   id: idField,
   at: instantField,
@@ -39,7 +66,9 @@ const auditEntrySchema = z.object({
   /** The name of the endpoint. */
   action: z.string(),
   subjectId: idField.nullable(),
-  details: z.record(z.string(), z.unknown()),
+  details: z.partialRecord(z.enum(AUDITED_FIELDS), z.unknown()),
+  /** Of the `userId` in its details, while she has an account. */
+  passengerName: z.string().nullable(),
   /** False if the server failed before it could say how the change ended. */
   confirmed: z.boolean(),
 });

@@ -28,7 +28,7 @@ type Area = ServiceArea & { id: string };
 function AreaMap({ id, outline }: Area) {
   const rings = useMemo(() => outline.map(decodeLine), [outline]);
   return (
-    <div className="overflow-hidden rounded-choice">
+    <div className="h-[30rem] overflow-hidden rounded-choice">
       <MapFrame frame={rings.flat()} frameKey={id} outline={rings} />
     </div>
   );

@@ -8,6 +8,7 @@ import { useAddressChoice, useAddressText } from '../../hooks/useAddress';
 import { usePagedReply } from '../../hooks/useReply';
 import { PageTop } from '../../layout/PageParts';
 import { momentText } from '../../utils/formats';
+import { CompanyLeads } from './CompanyLeads';
 import { OpenAccount } from './OpenAccount';
 
 function Accounts({ q }: { q: string }) {
@@ -40,7 +41,8 @@ function Accounts({ q }: { q: string }) {
 
 export function CompaniesPage() {
   const { t } = useTranslation();
-  const tabs = useAddressChoice('part', ['accounts']);
+  const tabs = useAddressChoice('part', ['accounts', 'leads']);
+  const showsAccounts = tabs.chosen === 'accounts';
   const [q, search] = useAddressText('q');
   return (
     <>
@@ -48,9 +50,11 @@ export function CompaniesPage() {
         <OpenAccount look="primary" icon={addOutline} />
       </PageTop>
       <FilterBar {...tabs} labelOf={(part) => t(`companies.parts.${part}`)}>
-        <Finder label={t('companies.search')} text={q} onSearch={search} />
+        {showsAccounts && (
+          <Finder label={t('companies.search')} text={q} onSearch={search} />
+        )}
       </FilterBar>
-      <Accounts q={q} />
+      {showsAccounts ? <Accounts q={q} /> : <CompanyLeads />}
     </>
   );
 }

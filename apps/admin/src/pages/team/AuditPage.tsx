@@ -12,6 +12,7 @@ import { RecordTable } from '../../components/RecordTable';
 import { usePagedReply } from '../../hooks/useReply';
 import { PageTop } from '../../layout/PageParts';
 import { momentText } from '../../utils/formats';
+import { AuditedValues } from './AuditedValues';
 
 /** These have a page at the same path as their endpoints. */
 const SUBJECT_PATH =
@@ -33,18 +34,6 @@ function Change({ action, subjectId, confirmed }: AuditEntry) {
       )}{' '}
       {!confirmed && <Pill tone="waiting">{t('audit.unconfirmed')}</Pill>}
     </>
-  );
-}
-
-function SentValues({ details }: AuditEntry) {
-  return (
-    <ul className="flex max-w-xl flex-wrap gap-1 font-mono text-caption">
-      {Object.entries(details).map(([field, value]) => (
-        <li key={field} className="rounded-md bg-well px-1.5 py-0.5">
-          <span className="text-muted">{field}</span> {[value].flat().join(' ')}
-        </li>
-      ))}
-    </ul>
   );
 }
 
@@ -73,7 +62,7 @@ export function AuditPage() {
             },
             {
               heading: t('audit.details'),
-              cell: (entry) => <SentValues {...entry} />,
+              cell: (entry) => <AuditedValues {...entry} />,
             },
           ]}
         />

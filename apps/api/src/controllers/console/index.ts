@@ -19,12 +19,14 @@ import {
   nowController,
   tripDeskController,
 } from './rides.controller';
+import { helpDeskController } from './support.controller';
 
 const handlers: Controller<ConsoleEndpoints> = {
   ...alertsController,
   ...citiesController,
   ...companiesController,
   ...fleetController,
+  ...helpDeskController,
   ...nowController,
   ...operatorsController,
   ...transfersController,

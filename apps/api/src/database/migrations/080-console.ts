@@ -36,6 +36,8 @@ create table boundary_uploads (
 create function search_key(typed text) returns text
   language sql immutable parallel safe
   return regexp_replace(lower(normalize(typed, nfkd)), '[^a-z0-9]', '', 'g');
+-- In a database that is not UTF-8 it fails: better now than during a ride.
+select search_key('A12-BCD');
 
 create index on trips (serial);
 create index on trips (status, serial) where status <> 'completed';
@@ -44,6 +46,7 @@ create index on trips (driver_id, serial) include (rating)
   where rating is not null;
 create index on trips (search_key(driver->>'plate'), serial);
 create index on trips (city_id, ended_at) where ended_at is not null;
+create index on support_tickets (number);
 create index on dues (created_at, trip_id) where state <> 'settled';
 create index on users (company_account_id) where company_account_id is not null;
 create index on payment_methods (company_account_id)

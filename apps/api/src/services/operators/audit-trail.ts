@@ -1,16 +1,11 @@
 // The record of who changed what.
 import type { Parsed } from '@ohtli/contract';
+import { AUDITED_FIELDS } from '@ohtli/contract/console';
 import { auditPage } from '../../database/queries/console/operators';
 import { Refusal } from '../../errors/refusal';
 import type { Context } from '../context';
 
-// The trail outlives passengers' accounts, so it keeps no phone and no free text.
-const KEPT_FIELDS = new Set([
-  ...['name', 'email', 'active', 'status', 'tripId', 'userId'],
-  ...['amount', 'matched', 'reaches'],
-  ...['timezone', 'paymentKinds', 'boundaryId', 'trafficFactors'],
-  ...['label', 'seats', 'baseFare', 'perKm', 'perMin', 'minFare', 'co2PerKm'],
-]);
+const KEPT_FIELDS = new Set<string>(AUDITED_FIELDS);
 
 const idOf = (thing: unknown) => (thing as { id?: string } | null)?.id ?? null;
 

@@ -1,8 +1,7 @@
 // A filtered list, read a page at a time from where the last page stopped.
 import type { Paged } from '@ohtli/contract';
+import { onePage } from '../../../utils/paging';
 import type { Db } from '../../connection';
-
-const PAGE_SIZE = 25;
 
 export interface Listing {
   /** `select … from …`, with no `where`. */
@@ -23,11 +22,11 @@ export const holding = (text: string, typed?: string | null): Filter => [
   typed,
 ];
 
-export async function readPage<Row extends { id: string }>(
+export function readPage<Row extends { id: string }>(
   db: Db,
   { select, table, order, direction }: Listing,
   filters: Filter[],
-  { cursor, size = PAGE_SIZE }: { cursor?: string; size?: number } = {}
+  { cursor }: { cursor?: string }
 ): Promise<Paged<Row[]>> {
   const key = order.join();
   const beyond = direction === 'asc' ? '>' : '<';
@@ -45,16 +44,14 @@ export async function readPage<Row extends { id: string }>(
       : sql.split('?').join(`$${values.push(value)}`);
   });
 
+  const sql = `${select} where (${conditions.join(') and (')})
+    order by ${order.map((column) => `${column} ${direction}`).join()}`;
+
   // Not prepared: the best plan depends on how rare the values are.
-  const { rows } = await db.withClient((client) =>
-    client.query<Row>(
-      `${select} where (${conditions.join(') and (')})
-       order by ${order.map((column) => `${column} ${direction}`).join()}
-       limit ${size + 1}`,
-      values
+  return db.withClient((client) =>
+    onePage(
+      async (size) =>
+        (await client.query<Row>(`${sql} limit ${size}`, values)).rows
     )
   );
-  const data = rows.slice(0, size);
-  const last = rows.length > size ? data.at(-1) : undefined;
-  return { data, next: last?.id ?? null };
 }

@@ -24,8 +24,10 @@ export async function operatorByTokenHash(db: Db, hash: string, now: Date) {
 const AUDIT_TRAIL: Listing = {
   select: `
     select a.id, a.at, o.name as "operatorName", a.action,
-      a.subject_id as "subjectId", a.details, a.confirmed
-    from audit_entries a join operators o on o.id = a.operator_id`,
+      a.subject_id as "subjectId", a.details, a.confirmed,
+      u.name as "passengerName"
+    from audit_entries a join operators o on o.id = a.operator_id
+    left join users u on u.id = (a.details->>'userId')::uuid`,
   table: 'audit_entries a',
   order: ['a.serial'],
   direction: 'desc',
