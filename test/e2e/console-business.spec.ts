@@ -34,6 +34,12 @@ test('a statement is previewed and applied, and a short deposit is settled by ha
   await desk.upload(file);
   await desk.sees('It has nothing new to apply.');
 
+  await desk.upload(
+    Buffer.from('Fecha,Concepto,Abono\n1/5/2026,a,1\n1/6/2026,b,2')
+  );
+  await desk.press('Month / day / year');
+  await desk.sees('Movements up to Jan 6, 2026');
+
   await desk.tab('To collect');
   await desk.row('Elena Ríos').click();
   await desk.act('Waive');

@@ -132,12 +132,19 @@ test('a city is prepared, and stays closed while it has no streets', async ({
   await desk.press('Save');
   await expect(page.getByRole('button', { name: 'Save' })).toBeEnabled();
 
+  // A new city has no trips to fit, so that one reply is supplied.
+  const fit = { factors: Array(24).fill(2.8), tripCount: 400 };
+  await page.route('**/fitted-traffic-factors', (route) =>
+    route.fulfill({ json: { data: fit } })
+  );
   await desk.tab('Traffic');
+  await desk.press('Use the fitted ones');
   await desk.fill({ '08:00': '3,1' });
   await desk.press('Save');
   await expect(page.getByRole('button', { name: 'Save' })).toBeEnabled();
   await page.reload();
   await expect(page.getByLabel('08:00')).toHaveValue('3.1');
+  await expect(page.getByLabel('09:00')).toHaveValue('2.8');
   await desk.open('Cities');
   await expect(desk.row('Mérida')).toContainText('Card, PayPal, Transfer');
 });

@@ -4,6 +4,7 @@ import { test as base } from './fixtures';
 
 export const test = base.extend<{ desk: ConsolePage }>({
   viewport: DESKTOP,
+  timezoneId: 'America/Mexico_City',
   // `app` watches the page for errors, and clears the streets afterwards.
   async desk({ page, server, app: _watching }, provide) {
     const desk = new ConsolePage(page);

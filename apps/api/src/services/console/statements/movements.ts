@@ -7,10 +7,10 @@ export const MOST_STATEMENT_LINES = 20_000;
 const HEADER_WITHIN = { lines: 50, characters: 50_000 };
 const SWALLOWED_LINE = /[\r\n]'?[\d/-]{6,10}'?[,;|\t]/;
 
-/** Matched against a heading's letters and digits, in lower case. */
+/** Matched against a heading's plain letters. An accented one may be garbled. */
 const HEADINGS = {
-  date: /^(fecha|dia$|date)/,
-  deposit: /^(importe|monto)?(abono|deposit|credit)/,
+  date: /^(fecha|d.?a$|date)/,
+  deposit: /^(importe|monto)?(abono|dep.?sit|credit)/,
   amount: /^(importe|monto|amount)(mxn|mn)?$/,
   sign: /^(cargoabono|abonocargo|signo|naturaleza|tipo$|tipodemovimiento)/,
   reference: /^(no|num|numerode)?ref/,

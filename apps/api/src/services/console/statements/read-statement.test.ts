@@ -57,6 +57,9 @@ for (const [shape, lines] of Object.entries(EXPORTS)) {
         text,
         `\ufeff${text}`,
         Buffer.from(text, 'latin1'),
+        // Opened in the wrong encoding, and saved so.
+        Buffer.from(text, 'latin1').toString(),
+        Buffer.from(text).toString('latin1'),
         Buffer.from(`\ufeff${text}`, 'utf16le'),
       ]) {
         assert.deepEqual(read(file), DEPOSITS);

@@ -13,6 +13,8 @@ const NO_AMOUNT = /^[\s$–—-]*$/;
 const CREDIT = /^(\+|a$|abono|dep[oó]s|cr[eé]d)/i;
 const DEBIT = /^([-−–]|c$|cargo|retiro|d[eé]b)/i;
 const SUMMARY = /^((sub|gran )?total|suma|saldo)/i;
+const LIKE_A_DATE =
+  /^([a-z]{3}\.? )?\d{1,4}\W{1,2}([a-z]{3}\W{1,2})?\d|^\d{5,8}\b/;
 const MOST_CENTAVOS = 2 ** 31 - 1;
 
 /** Zero for a withdrawal. */
@@ -49,8 +51,7 @@ function referenceOf({ references, descriptions }: Movement): string | null {
 
 /** Not a blank line, a footnote or a total. */
 function isMovement({ date, amount, references, descriptions }: Movement) {
-  if (/^[a-z]*[\s.,-]*\d+\D+\w+\D+\d|^\d{5}/i.test(date) && !SUMMARY.test(date))
-    return true;
+  if (LIKE_A_DATE.test(date) && !SUMMARY.test(date)) return true;
   const words = [date, ...references, ...descriptions].filter(Boolean);
   return (
     !NO_AMOUNT.test(amount) &&
