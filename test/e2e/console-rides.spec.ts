@@ -31,7 +31,7 @@ test('an alert follows the operator to every page until it is resolved', async (
   );
   await expect(alert).toBeHidden();
 
-  await page.goto(`${server.url}/console/drivers/${ride.driver.id}`);
+  await desk.visit(`drivers/${ride.driver.id}`);
   await desk.tab('Alerts');
   await expect(desk.row('Called her: she is safe')).toContainText(
     'Marta Solís'
@@ -84,7 +84,7 @@ test('a driver is suspended after a bad comment, and reinstated', async ({
     rating: 1,
     comment: '<b>Drove too fast</b>',
   });
-  await page.goto(`${server.url}/console/trips/${id}`);
+  await desk.visit(`trips/${id}`);
   await page.getByRole('link', { name: 'Rocío Hernández' }).click();
   await expect(desk.row('<b>Drove too fast</b>')).toBeVisible();
 
@@ -152,7 +152,6 @@ test('a city is prepared, and stays closed while it has no streets', async ({
 test('a colleague is given access, signs in, and works in Spanish', async ({
   desk,
   page,
-  server,
 }) => {
   await desk.open('Team');
   const email = 'ivan@ohtli.example';
@@ -161,9 +160,9 @@ test('a colleague is given access, signs in, and works in Spanish', async ({
   await desk.press('Done');
   await desk.act('Sign out');
 
-  await desk.signIn(`${server.url}/console/team`, { email, password: 'wrong' });
+  await desk.signIn(page.url(), { email, password: 'wrong' });
   await desk.sees('The email or the password is wrong.');
-  await desk.signIn(`${server.url}/console/team`, { email, password });
+  await desk.signIn(page.url(), { email, password });
   await expect(page.getByRole('heading', { name: 'Team' })).toBeVisible();
   await desk.press('Español');
   await desk.act('Cambiar contraseña', {

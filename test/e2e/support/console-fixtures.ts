@@ -8,7 +8,7 @@ export const test = base.extend<{ desk: ConsolePage }>({
   // `app` watches the page for errors, and clears the streets afterwards.
   async desk({ page, server, app: _watching }, provide) {
     const desk = new ConsolePage(page);
-    await desk.signIn(`${server.url}/console`);
+    await desk.signIn(`${server.environment.PUBLIC_URL}/console`);
     await desk.sees('Marta Solís');
     await provide(desk);
   },

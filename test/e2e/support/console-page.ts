@@ -13,6 +13,8 @@ export class ConsolePage {
     await this.press('Sign in');
   }
 
+  visit = (path: string) =>
+    this.page.goto(new URL(`/console/${path}`, this.page.url()).href);
   open = (name: string) =>
     this.page.getByRole('navigation').getByRole('link', { name }).click();
   tab = (name: string) => this.page.getByRole('tab', { name }).click();
