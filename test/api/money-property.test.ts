@@ -44,19 +44,27 @@ const life = fc.record({
   paysDebt: fc.boolean(),
 });
 
-const fault = fc.oneof(
-  { weight: 3, arbitrary: fc.constant(undefined) },
+// Passing faults come in bursts, so that some outlast the adapter's retries.
+const burst = fc.oneof(
+  { weight: 4, arbitrary: fc.constant([undefined, 1]) },
   {
     weight: 2,
-    arbitrary: fc.constantFrom(
-      'error',
-      'throttle',
-      'expire_token',
-      'lose_reply',
-      'lose_reply',
-      'refuse',
-      'deny',
-      'pend'
+    arbitrary: fc.tuple(
+      fc.constantFrom('refuse', 'deny', 'pend', 'pend'),
+      fc.constant(1)
+    ),
+  },
+  {
+    weight: 2,
+    arbitrary: fc.tuple(
+      fc.constantFrom(
+        'error',
+        'throttle',
+        'expire_token',
+        'lose_reply',
+        'lose_reply'
+      ),
+      fc.integer({ min: 1, max: 8 })
     ),
   }
 );
@@ -135,9 +143,8 @@ async function assertPaidAsAgreed({ ana, trip, agreed }) {
 test('whatever the processor does, she pays the fare, the fee that she accepted, or nothing', async () => {
   const property = fc.asyncProperty(
     fc.array(life, { minLength: 12, maxLength: 12 }),
-    // Each fault comes in a burst, so that some outlast the adapter's retries.
-    fc.infiniteStream(fc.tuple(fault, fc.integer({ min: 1, max: 6 }))),
-    fc.constantFrom('yes', 'no'),
+    fc.infiniteStream(burst),
+    fc.constantFrom('yes', 'yes', 'no'),
     async (plans, bursts, verdict) => {
       const coming = {};
       paypal.faults.choose = (call) => {
@@ -174,5 +181,10 @@ test('whatever the processor does, she pays the fare, the fee that she accepted,
     }
   );
   // The runs share a server and race on it, so a failure would not shrink.
-  await fc.assert(property, { seed: 3, numRuns: 4, endOnFailure: true });
+  await fc.assert(property, {
+    seed: 3,
+    unbiased: true,
+    numRuns: 4,
+    endOnFailure: true,
+  });
 });
