@@ -113,13 +113,13 @@ const asText = (sections: Sections) =>
 
 const htmlRow = ([name, value]: [string, string]) => `<tr>
   <td style="padding:4px 16px 4px 0;color:#4B5563">${escapeHtml(name)}</td>
-  <td align="right">${escapeHtml(value)}</td></tr>`;
+  <td align="right" style="padding:4px 0">${escapeHtml(value)}</td></tr>`;
 
 const asHtml = (sections: Sections) =>
   Object.entries(sections).map(
     ([heading, rows]) => `
     <h2 style="font-size:16px;margin:24px 0 8px">${heading}</h2>
-    <table width="100%" cellspacing="0">${Object.entries(rows).map(htmlRow).join('')}</table>`
+    <table width="100%" cellspacing="0" style="font-size:14px">${Object.entries(rows).map(htmlRow).join('')}</table>`
   );
 
 export function receiptMail(settled: Settled, language: Lang) {
