@@ -15,7 +15,7 @@ import {
 import { clientOf, newDriver, newPassenger } from '../support/people';
 import { serverForFile } from '../support/suite';
 
-const server = await serverForFile();
+const server = await serverForFile({ PAYPAL_TIMEOUT_MS: '15000' });
 const { paypal, ctx } = server;
 const { faults } = paypal;
 const patient = ctx.processor;

@@ -116,7 +116,7 @@ test('she rides by transfer, and copies what her bank asks for', async ({
   }
 });
 
-test('acceptance 4: a refused card makes no trip, and she is asked for another method', async ({
+test('Acceptance check 4: a refused card makes no trip, and she is asked for another method', async ({
   app,
 }) => {
   const her = await openWithCard(app, 'decline');
@@ -134,7 +134,7 @@ test('acceptance 4: a refused card makes no trip, and she is asked for another m
   ]);
 });
 
-test('acceptance 8: a fee equal to the base fare is shown before she cancels, then charged', async ({
+test('Acceptance check 8: a fee equal to the base fare is shown before she cancels, then charged', async ({
   app,
   page,
   server,
