@@ -15,7 +15,6 @@ const CONTROLS_INSET = 28;
 const HANDLE_HEIGHT = 20;
 /** Pulled down, the sheet still shows its heading. */
 const LOWERED_HEIGHT = 80;
-const SNAP_POINTS = [LOWERED_HEIGHT];
 const LEAST_MAP_HEIGHT = 150;
 /** When a keyboard leaves little room, the sheet has it before the map. */
 const LEAST_SHEET_HEIGHT = 300;
@@ -61,7 +60,7 @@ export function MapPage({ map, controls, actions, children }: Props) {
   const safeTop = useSafeAreaInsets().top;
   const bottomGap = useBottomGap(!!actions);
   const [pageHeight, setPageHeight] = useState(0);
-  const [contentHeight, setContentHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(LOWERED_HEIGHT);
   const [lowered, setLowered] = useState(false);
 
   const top = safeTop + CONTROLS_INSET;
@@ -69,9 +68,9 @@ export function MapPage({ map, controls, actions, children }: Props) {
     pageHeight - top - LEAST_MAP_HEIGHT,
     Math.min(pageHeight - safeTop, LEAST_SHEET_HEIGHT)
   );
-  const bottom = lowered
-    ? LOWERED_HEIGHT
-    : Math.min(contentHeight + HANDLE_HEIGHT, tallest);
+  const openHeight = Math.min(contentHeight + HANDLE_HEIGHT, tallest);
+  const snapPoints = useMemo(() => [LOWERED_HEIGHT, openHeight], [openHeight]);
+  const bottom = lowered ? LOWERED_HEIGHT : openHeight;
   const insets = useMemo(() => ({ top, bottom }), [top, bottom]);
 
   return (
@@ -94,8 +93,10 @@ export function MapPage({ map, controls, actions, children }: Props) {
         {pageHeight > 0 && (
           <BottomSheet
             index={1}
-            snapPoints={SNAP_POINTS}
-            maxDynamicContentSize={tallest}
+            snapPoints={snapPoints}
+            // Its own sizing can miss content that changes while it opens.
+            enableDynamicSizing={false}
+            animateOnMount={false}
             onChange={(index) => setLowered(index === 0)}
             handleComponent={SheetHandle}
             backgroundComponent={SheetGround}

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { payMethodsQuery } from '../api/payments';
 import { Glyph, type GlyphName } from '../components/Glyph';
+import { Txt } from '../components/Txt';
 import { useLanguageOnServer } from '../hooks/useAppLanguage';
 import { useKeptHistory } from '../hooks/useKeptHistory';
 import { useLiveTrips } from '../hooks/useLiveTrips';
@@ -13,13 +14,21 @@ import { AccountScreen } from '../screens/AccountScreen';
 import { usePushNotices } from '../hooks/usePushNotices';
 import { HomeMapScreen } from '../screens/HomeMapScreen';
 import { TripsScreen } from '../screens/TripsScreen';
-import { useColours } from '../themes/useColours';
 import type { TabRoutes } from '../types/routes';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
 const tab = (title: string, chosen: GlyphName, idle: GlyphName) => ({
   title,
+  tabBarLabel: ({ focused }: { focused: boolean }) => (
+    <Txt
+      kind="caption"
+      tone={focused ? 'action' : 'muted'}
+      maxFontSizeMultiplier={1.2}
+    >
+      {title}
+    </Txt>
+  ),
   tabBarIcon: ({ focused }: { focused: boolean }) => (
     <Glyph
       size={24}
@@ -31,7 +40,6 @@ const tab = (title: string, chosen: GlyphName, idle: GlyphName) => ({
 
 export function TabScreens() {
   const { t } = useTranslation();
-  const { muted } = useColours();
   const { bottom } = useSafeAreaInsets();
   useLocating();
   useKeptHistory();
@@ -45,9 +53,7 @@ export function TabScreens() {
     <Tabs.Navigator
       screenOptions={{
         headerShown: false,
-        tabBarInactiveTintColor: muted,
         tabBarLabelPosition: 'below-icon',
-        tabBarLabelStyle: { fontSize: 12, lineHeight: 16, fontWeight: '600' },
         tabBarStyle: { height: 60 + bottom },
       }}
     >

@@ -41,7 +41,7 @@ export function RideOptionsScreen({
         <>
           <View className="flex-row justify-between gap-2">
             <PayMethodSwitch city={city} />
-            <WhenSwitch city={city} />
+            <WhenSwitch unset="schedule" city={city} />
           </View>
           <ActionButton
             label={

@@ -12,7 +12,10 @@ import { TripDue } from '../sections/payments/TripMoney';
 import { AlertBanner } from '../sections/safety/AlertStatus';
 import { HelpLink } from '../sections/safety/HelpLink';
 import { SafeArrival } from '../sections/safety/SafeArrival';
-import { CompletedSummary } from '../sections/trip/CompletedSummary';
+import {
+  CompletedHeading,
+  CompletedSummary,
+} from '../sections/trip/CompletedSummary';
 import { RatingFields } from '../sections/trip/RatingFields';
 import type { ScreenProps } from '../types/routes';
 
@@ -40,6 +43,7 @@ export function TripCompleteScreen({ route }: ScreenProps<'TripComplete'>) {
       >
         {(trip) => (
           <>
+            <CompletedHeading trip={trip} />
             <AlertBanner trip={trip} />
             <SafeArrival trip={trip} />
             <CompletedSummary trip={trip} />

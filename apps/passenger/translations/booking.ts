@@ -3,7 +3,7 @@
 export const es = {
   now: 'Ahora',
   schedule: 'Programar',
-  change: '{{when}}. Programar otra hora',
+  change: '{{when}}: elegir día y hora',
   title: '¿Cuándo te recogemos?',
   cityTime: 'Elige el día y la hora de {{city}}.',
   when: 'Día y hora',
@@ -19,7 +19,7 @@ export const es = {
 export const en: typeof es = {
   now: 'Now',
   schedule: 'Schedule',
-  change: '{{when}}. Schedule another time',
+  change: '{{when}}: choose when',
   title: 'When should we come?',
   cityTime: 'Choose the day and time in {{city}}.',
   when: 'Day and time',

@@ -12,8 +12,10 @@ export function standingAt(
   const moveTo = ({ lat, lng }: LatLng) => listener?.({ lat, lng });
 
   function rideAlong(event: ServerEvent) {
-    if (event.type === 'trip') aboard = event.trip.status === 'in_progress';
-    if (event.type === 'trip' && !aboard) moveTo(spot);
+    if (event.type === 'trip') {
+      aboard = event.trip.status === 'in_progress';
+      moveTo((aboard && event.trip.position) || spot);
+    }
     if (event.type === 'position' && aboard) moveTo(event.position);
   }
 

@@ -8,7 +8,13 @@ import { useRideDraft } from '../../store/ride';
 import { dayAndClockText } from '../../utils/city-time';
 import { ScheduleDialog } from './ScheduleDialog';
 
-export function WhenSwitch({ city }: { city?: ServiceCity | null }) {
+interface Props {
+  city?: ServiceCity;
+  /** What it reads until she picks a time. */
+  unset: 'now' | 'schedule';
+}
+
+export function WhenSwitch({ city, unset }: Props) {
   const { t } = useTranslation();
   const [open, setOpen] = useState(false);
   const scheduledFor = useRideDraft((draft) => draft.scheduledFor);
@@ -16,7 +22,7 @@ export function WhenSwitch({ city }: { city?: ServiceCity | null }) {
 
   const label = scheduledFor
     ? dayAndClockText(scheduledFor, offsetAt(city, scheduledFor), serverNow())
-    : t('booking.now');
+    : t(`booking.${unset}`);
   return (
     <>
       <Capsule

@@ -42,7 +42,7 @@ export function RideStarter() {
           <Glyph name="search" colour="action" />
           <Txt kind="lead">{t('home.whereTo')}</Txt>
         </Tap>
-        <WhenSwitch city={city} />
+        <WhenSwitch unset="now" city={city} />
       </View>
       <UsualPlaces stop="dropoff" most={3} />
     </View>
