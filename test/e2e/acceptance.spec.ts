@@ -91,7 +91,7 @@ test.describe('from a phone set to Madrid', () => {
       ).toISOString();
     const ana = await app.openSignedIn();
     await app.chooseDestination();
-    await app.press(/Schedule another time/);
+    await app.press('Schedule: choose when');
 
     await page.getByLabel('Day and time').fill(inMexicoCity(10).slice(0, 16));
     await app.sees('Book at least 30 minutes and at most 7 days ahead.');

@@ -78,7 +78,7 @@ test("a booking from Madrid, on the phone's own picker", async () => {
   const scheduledFor = '2027-07-15T14:00:00.000Z';
   const { backend } = await signedInPhone();
   await chooseDestination();
-  await press(/Schedule another time/);
+  await press('Schedule: choose when');
   await pickOnTheSystemPicker('2027-07-15', '08:00');
   await press('Schedule');
   await waitFor(() =>

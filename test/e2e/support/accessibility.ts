@@ -1,0 +1,13 @@
+// What axe finds serious on a page.
+import axe from 'axe-core';
+
+export async function seriousFaults(page) {
+  if (!(await page.evaluate(() => 'axe' in globalThis)))
+    await page.evaluate(axe.source);
+  const { violations } = await page.evaluate(() =>
+    globalThis.axe.run({ resultTypes: ['violations'] })
+  );
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
+}
