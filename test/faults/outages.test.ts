@@ -4,6 +4,7 @@ import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { withLockedTrip } from '@ohtli/api/services/trips/locked-trip';
 import { WAITS } from '@ohtli/contract';
+import pg from 'pg';
 import { SPOTS } from '../../dev/demo/spots';
 import { eventually } from '../support/assertions';
 import { newPassenger } from '../support/people';
@@ -30,6 +31,29 @@ test('an outage of ours is not held against drivers as their silence', async () 
   assert.equal((await waiting.trip()).status, 'driver_assigned');
   assert.deepEqual(await riding.alerts(), []);
   assert.equal((await gone.trip()).status, 'searching');
+});
+
+test('a connection that is cut the moment it opens ends no server', async (t) => {
+  const { connect } = pg.Client.prototype;
+  const opening = t.mock.method(
+    pg.Client.prototype,
+    'connect',
+    function (...args) {
+      this.once('connect', () =>
+        this.connection.emit('errorMessage', new Error('Terminated'))
+      );
+      this.once('connect', () => this.connection.stream.destroy());
+      return connect.apply(this, args);
+    }
+  );
+  const { db } = server.ctx;
+  await db.sequelize.connectionManager.pool.destroyAllNow();
+  await assert.rejects(
+    Promise.all(Array.from({ length: 10 }, () => db.rows('select 1')))
+  );
+
+  opening.mock.restore();
+  await eventually(async () => (await fetch(`${server.url}/health`)).ok);
 });
 
 test('a new tariff is taken up even if the first reading of it fails', async (t) => {

@@ -10,8 +10,19 @@ export function withUser(address: string): string {
   return url.href;
 }
 
+/**
+ * A connection can be cut before its owner has had a turn to listen for that,
+ * and an error that no one hears ends the process. Its next query still fails.
+ */
+export class SturdyClient extends pg.Client {
+  constructor(config: pg.ClientConfig) {
+    super(config);
+    this.on('error', () => {});
+  }
+}
+
 export async function connectClient(address: string): Promise<pg.Client> {
-  const client = new pg.Client({
+  const client = new SturdyClient({
     connectionString: withUser(address),
     connectionTimeoutMillis: 5000,
     keepAlive: true,

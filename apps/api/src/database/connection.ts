@@ -1,7 +1,7 @@
 // The pool, the models on it, and a fast way to run the few hot queries.
-import type pg from 'pg';
+import pg from 'pg';
 import { QueryTypes, Sequelize, Transaction } from 'sequelize';
-import { connectClient, withUser } from './address';
+import { connectClient, SturdyClient, withUser } from './address';
 import { defineModels, type Models } from './models';
 
 export type Tx = Transaction;
@@ -38,6 +38,7 @@ export async function openDatabase(
   await (await connectClient(address)).end();
   const sequelize = new Sequelize(withUser(address), {
     logging: false,
+    dialectModule: { ...pg, Client: SturdyClient },
     dialectOptions: { keepAlive: true, ...session },
     pool: { max: 10, acquire: 15_000 },
     define: { underscored: true, timestamps: false, freezeTableName: true },
