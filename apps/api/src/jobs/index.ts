@@ -12,7 +12,9 @@ export function startJobs(ctx: Context): () => Promise<void> {
     LANES.map((lane) => [lane, new LaneWorker(ctx, lane)])
   );
   ctx.jobs.onQueued = (lane) => workers.get(lane)?.wake();
-  ctx.background.every(500, 'Saving positions', () => ctx.tracker.save());
+  ctx.background.every(500, 'Saving positions', () =>
+    ctx.tracker.sightings.saveDue(ctx.clock.now())
+  );
   ctx.background.every(60_000, 'Tidying', () => tidyUp(ctx));
 
   return async () => {

@@ -58,11 +58,11 @@ export async function recordPosition(
   const fix = { lat, lng, heading, at };
   track.fix = fix;
   const leg = await ctx.tracker.legOf(driverId);
-  ctx.tracker.note({
-    ...fix,
+  ctx.tracker.sightings.note({
     driverId,
     tripId: leg?.tripId ?? null,
     heardAt: now,
+    ...fix,
   });
   if (!leg) return;
 

@@ -7,9 +7,9 @@ import {
   saveSightings,
   storedFix,
   type Fix,
-  type Sighting,
 } from '../../database/queries/positions';
 import { Leg } from './leg';
+import { SightingLog } from './sighting-log';
 
 export interface Track {
   fix?: Fix;
@@ -30,15 +30,14 @@ interface CurrentLeg {
   quoted: string | null;
 }
 
-// Enough to outlast a short database outage without growing for ever.
-const MOST_UNSAVED = 200_000;
-
 export class Tracker {
   private readonly tracks = new LRUCache<string, Track>({
     max: 50_000,
     memoMethod: () => ({}),
   });
-  private unsaved: Sighting[] = [];
+  readonly sightings = new SightingLog((batch) =>
+    saveSightings(this.db, batch)
+  );
 
   constructor(
     private readonly db: Db,
@@ -79,19 +78,7 @@ export class Tracker {
     return local && (!stored || local.at > stored.at) ? local : stored;
   }
 
-  note(sighting: Sighting): void {
-    this.unsaved.push(sighting);
-  }
-
-  async save(): Promise<void> {
-    const batch = this.unsaved;
-    if (batch.length === 0) return;
-    this.unsaved = [];
-    try {
-      await saveSightings(this.db, batch);
-    } catch (error) {
-      this.unsaved = [...batch, ...this.unsaved].slice(-MOST_UNSAVED);
-      throw error;
-    }
+  save(): Promise<void> {
+    return this.sightings.saveAll();
   }
 }
