@@ -11,6 +11,7 @@ export * from './endpoints/sharing';
 export * from './endpoints/support';
 export * from './endpoints/trips';
 export * from './field-messages';
+export * from './rules/bisect';
 export * from './rules/city-clock';
 export * from './rules/fare';
 export * from './rules/geo';

@@ -31,17 +31,3 @@ export function leastBy<Item>(
 
 export const sumOf = <Item>(items: Item[], valueOf: (item: Item) => number) =>
   items.reduce((sum, item) => sum + valueOf(item), 0);
-
-/** The first index in `from..to` that passes, given that all after it do. */
-export function firstWhere(
-  from: number,
-  to: number,
-  passes: (index: number) => boolean
-): number {
-  while (from < to) {
-    const middle = (from + to) >>> 1;
-    if (passes(middle)) to = middle;
-    else from = middle + 1;
-  }
-  return from;
-}

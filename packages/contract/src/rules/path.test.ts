@@ -19,6 +19,22 @@ test('a car placed along a route is found at the same distance', () => {
   );
 });
 
+test('a car is found again however far it is from where it last was', () => {
+  const steps = Array.from({ length: 60 }, (_, step) => ({
+    lat: start.lat + Math.ceil(step / 2) * 0.001,
+    lng: start.lng + Math.floor(step / 2) * 0.001,
+  }));
+  const stairs = new RoutePath(encodeLine(steps));
+  const anywhere = fc.nat(Math.floor(stairs.lengthM));
+  fc.assert(
+    fc.property(anywhere, anywhere, (metres, lastAlongM) => {
+      const { alongM } = stairs.locate(stairs.at(metres), lastAlongM);
+      assert.ok(Math.abs(alongM - metres) < 0.5);
+    }),
+    { seed: 1 }
+  );
+});
+
 test('a car faces along its street, and stops at the end', () => {
   assert.equal(path.at(100).heading, 0);
   assert.deepEqual(path.at(99_999), { ...end, heading: 90 });

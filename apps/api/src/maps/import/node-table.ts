@@ -1,6 +1,6 @@
 // The position of every node in an extract, in 16 bytes each.
+import { firstWhere } from '@ohtli/contract';
 import type { LatLng } from '@ohtli/contract';
-import { firstWhere } from '../../utils/lists';
 
 const UNITS_PER_DEGREE = 1e7;
 

@@ -1,5 +1,5 @@
 // Finds the words that are a slip or two of the thumb away from a typed one.
-import { firstWhere } from '../../utils/lists';
+import { firstWhere } from '@ohtli/contract';
 
 export interface CloseWord {
   /** Its place in the sorted list. */

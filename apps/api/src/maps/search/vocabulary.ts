@@ -1,6 +1,7 @@
 // Every word on the map, and which of them a typed word may mean.
+import { firstWhere } from '@ohtli/contract';
 import { LRUCache } from 'lru-cache';
-import { firstWhere, groupBy } from '../../utils/lists';
+import { groupBy } from '../../utils/lists';
 import { isTelling } from '../words/lexicon';
 import { numbersBegunBy } from '../words/numbers';
 import { soundOf } from '../words/sound';
