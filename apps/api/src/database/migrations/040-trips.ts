@@ -32,17 +32,20 @@ create table drivers (
   online boolean not null default false,
   suspended boolean not null default false
 );
-create index on drivers (vehicle_type_id) where online;
 
--- Rewritten every second, so it is narrow and has room to update in place.
+-- Rewritten all the time, so it is narrow and has room to update in place.
 create table driver_positions (
   driver_id uuid primary key references drivers,
   lat double precision not null,
   lng double precision not null,
   heading integer not null,
   at timestamptz not null,
-  heard_at timestamptz not null
+  heard_at timestamptz not null,
+  -- A grid of about a kilometre, so that few moves touch the index.
+  lat_cell double precision generated always as (floor(lat * 100)) stored,
+  lng_cell double precision generated always as (floor(lng * 100)) stored
 ) with (fillfactor = 40);
+create index on driver_positions (lat_cell, lng_cell);
 
 create table quotes (
   id uuid primary key,${terms},
@@ -89,7 +92,7 @@ create table trips (
   foreign key (vehicle_type_id) references vehicle_types
 );
 create index on trips (user_id, serial desc);
-create index on trips (user_id) where ended_at is null;
+create index on trips (user_id, ended_at);
 create index on trips (deadline_at) where deadline_at is not null;
 create index on trips (dispatch_at) where dispatch_at is not null;
 create unique index one_live_trip_per_driver on trips (driver_id)

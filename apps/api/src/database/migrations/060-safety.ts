@@ -18,7 +18,6 @@ alter table trips
 create index on trips (check_in_due_at) where check_in_due_at is not null;
 create index on trips (arrival_due_at) where arrival_due_at is not null;
 create index on trips (user_id) where emergency_at is not null;
-create index on trips (user_id, ended_at);
 create index on drivers (phone);
 
 create table safety_choices (

@@ -22,7 +22,7 @@ const pageOf = (trips: string) => `
   order by serial desc limit $4`;
 
 const PAGE = pageOf('true');
-// Asked of the small index, a long history costs nothing.
+// Asked of the index on ended_at, a long history costs nothing.
 const UNENDED_PAGE = pageOf('ended_at is null');
 
 export function tripPage(

@@ -33,7 +33,7 @@ async function withdrawOffer(ctx: Context, driverId: string) {
     if (offer.status !== 'open') return;
     await closeOffer(ctx, offer, 'lapsed', transaction);
     await trip.update({ dispatchAt: ctx.clock.now() }, { transaction });
-    offerAfterCommit(ctx, trip.id, transaction);
+    offerAfterCommit(ctx, trip, transaction);
   });
 }
 

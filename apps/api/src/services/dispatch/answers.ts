@@ -66,7 +66,7 @@ function passOn(ctx: Context, offer: OfferRecord) {
     if (offer.status !== 'open') return;
     await closeOffer(ctx, offer, 'declined', tx);
     await trip.update({ dispatchAt: ctx.clock.now() }, { transaction: tx });
-    offerAfterCommit(ctx, trip.id, tx);
+    offerAfterCommit(ctx, trip, tx);
   });
 }
 

@@ -1,14 +1,17 @@
 // The cars that could take a ride.
 import {
   addSeconds,
-  metresBetween,
   MINUTE_S,
   WAITS,
   type LatLng,
   type NearbyCar,
 } from '@ohtli/contract';
 import type { CityRow } from '../../database/models/cities';
-import { nearestFreeCars, type CarSearch } from '../../database/queries/fleet';
+import {
+  nearestFreeCars,
+  type CarSearch,
+  type FreeCar,
+} from '../../database/queries/fleet';
 import { keyedHash } from '../../utils/secrets';
 import { secondsInTraffic } from '../cities/traffic';
 import type { Context } from '../context';
@@ -16,11 +19,33 @@ import type { Context } from '../context';
 const LONGEST_APPROACH_S = 20 * MINUTE_S;
 // No car this far away arrives in time, and timing it would be slow.
 const FARTHEST_M = 15_000;
+const FIRST_RING_M = 1500;
 
-async function freeCars(ctx: Context, search: CarSearch, withinM: number) {
+/** Looks nearby first, and farther only for the types that are still short. */
+async function freeCars(
+  ctx: Context,
+  search: CarSearch,
+  farthestM: number,
+  withinM = FIRST_RING_M
+): Promise<FreeCar[]> {
   const heardAfter = addSeconds(ctx.clock.now(), -WAITS.silenceWhileFree);
-  const cars = await nearestFreeCars(ctx.db, search, heardAfter);
-  return cars.filter((car) => metresBetween(car, search.near) <= withinM);
+  const cars = await nearestFreeCars(ctx.db, search, { heardAfter, withinM });
+  const short = search.vehicleTypeIds.filter(
+    (id) =>
+      cars.filter((car) => car.vehicleTypeId === id).length < search.perType
+  );
+  if (short.length === 0 || withinM >= farthestM) return cars;
+
+  const wider = { ...search, vehicleTypeIds: short };
+  return [
+    ...cars.filter((car) => !short.includes(car.vehicleTypeId)),
+    ...(await freeCars(
+      ctx,
+      wider,
+      farthestM,
+      Math.min(withinM * 4, farthestM)
+    )),
+  ];
 }
 
 /** Free cars within 20 minutes by road, the nearest first. */

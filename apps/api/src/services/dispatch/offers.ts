@@ -68,26 +68,29 @@ async function offerToNearest(ctx: Context, search: Search): Promise<boolean> {
   });
 }
 
-/** Looks for a driver for each trip whose turn it is, or for just one. */
-export const offerTrips = (async (ctx, tripId?: string) => {
+/** Looks for a driver for each trip whose turn it is. */
+export const offerTrips: Deadline = async (ctx) => {
   const now = ctx.clock.now();
   const until = addSeconds(now, LOOK_AGAIN_S);
-  const searches = await claimSearches(ctx.db, { now, until, tripId });
+  const searches = await claimSearches(ctx.db, now, until);
   const offered = await Promise.all(
     searches.map((search) => offerToNearest(ctx, search))
   );
   return offered.filter(Boolean).length;
-}) satisfies Deadline;
+};
 
-/** Spares her the wait for the next sweep. */
-export function offerAfterCommit(ctx: Context, tripId: string, tx: Tx) {
+/**
+ * Spares her the wait for the next sweep. Should a sweep look at the same time,
+ * the trip's lock lets only one of them make an offer.
+ */
+export function offerAfterCommit(ctx: Context, search: Search, tx: Tx) {
   tx.afterCommit(() =>
-    ctx.background.run('Dispatch', () => offerTrips(ctx, tripId))
+    ctx.background.run('Dispatch', () => offerToNearest(ctx, search))
   );
 }
 
 export const followSearch: Consequence = async (ctx, trip, move, tx) => {
-  if (move.to === 'searching') offerAfterCommit(ctx, trip.id, tx);
+  if (move.to === 'searching') offerAfterCommit(ctx, trip, tx);
   if (move.from !== 'searching') return;
   const open = await openOfferOf(ctx, trip.id, tx);
   if (open) await closeOffer(ctx, open, 'lapsed', tx);
