@@ -36,7 +36,18 @@ const SNAP_M = 400;
 
 // Calls run on libuv's four threads. One is left for files, DNS and gzip.
 const IN_FLIGHT = 3;
+const QUOTES_AT_ONCE = 2;
 const MOST_WAITING = 200;
+
+/** Runs so many at once. Past a queue's worth, the rest are refused at once. */
+function turnstile(atOnce: number) {
+  const limit = pLimit(atOnce);
+  return async <Result>(work: () => Promise<Result>) => {
+    if (limit.pendingCount >= MOST_WAITING)
+      throw new Refusal('busy', { retryAfterS: 1 });
+    return limit(work);
+  };
+}
 
 // In traffic an expressway is hardly quicker than an avenue, and metered trips
 // are predicted better when it is timed like one. It is not avoided for that.
@@ -65,7 +76,9 @@ const atKerb = (point: LatLng) => ({
 export class Roads {
   // A dropped Actor leaks and mixes up graphs, so each lives as long as Node.
   private static readonly opened = new Map<string, Roads>();
-  private readonly limit = pLimit(IN_FLIGHT);
+  private readonly limit = turnstile(IN_FLIGHT);
+  /** Quotes queue here, so that dispatch never waits behind a crowd of them. */
+  readonly whenSpare = turnstile(QUOTES_AT_ONCE);
 
   private constructor(private readonly actor: Actor) {}
 
@@ -129,9 +142,6 @@ export class Roads {
     action: 'route' | 'matrix' | 'locate',
     query: object
   ): Promise<Reply> {
-    if (this.limit.pendingCount >= MOST_WAITING) {
-      throw new Refusal('busy', { retryAfterS: 1 });
-    }
     try {
       return (await this.limit(() =>
         this.actor[action]({ ...query, ...CITY_CAR })

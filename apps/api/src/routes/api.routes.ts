@@ -53,8 +53,12 @@ const answer =
     response.json(endpoint.paged ? data : { data: data ?? null });
   };
 
-export function apiRoutes(ctx: Context): Router {
-  const routes = Router();
+/** `trips`, of `/api/v1/trips/:id`. */
+const resourceOf = (path: string) => path.split('/', 4)[3];
+
+export function apiRoutes(ctx: Context): RequestHandler {
+  // Express tries routes one by one, so each resource gets a short list.
+  const byResource = new Map<string | undefined, Router>();
   const limit = throttle(ctx.settings.REQUESTS_PER_MINUTE);
   // Whatever its label: a body that was passed over would look like no change.
   const readJson = json({ limit: LIMITS.bodyBytes, type: () => true });
@@ -62,8 +66,11 @@ export function apiRoutes(ctx: Context): Router {
   const served = { ...endpoints, ...consoleEndpoints };
 
   for (const [name, endpoint] of Object.entries<Endpoint>(served)) {
+    const path = API_ROOT + endpoint.path;
+    const routes = byResource.get(resourceOf(path)) ?? Router();
+    byResource.set(resourceOf(path), routes);
     routes[endpoint.method](
-      API_ROOT + endpoint.path,
+      path,
       guard(ctx, endpoint),
       limit,
       hasBody(endpoint) ? readJson : [],
@@ -71,5 +78,8 @@ export function apiRoutes(ctx: Context): Router {
       answer(ctx, endpoint, handlers[name as ServedName] as AnyHandler)
     );
   }
-  return routes;
+  return (request, response, next) => {
+    const routes = byResource.get(resourceOf(request.path));
+    return routes ? routes(request, response, next) : next();
+  };
 }

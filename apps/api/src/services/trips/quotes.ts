@@ -50,17 +50,19 @@ export async function quoteRide(ctx: Context, userId: string, ride: Ride) {
     throw new Refusal('outside_booking_window', { field: 'scheduledFor' });
   }
 
-  const [emptyStreets, cars] = await Promise.all([
-    ctx.map.roads.ride(pickup, dropoff),
-    // Today's cars say nothing about a booking's.
-    scheduledFor
-      ? []
-      : carsByRoad(ctx, city, {
-          near: pickup,
-          vehicleTypeIds: city.vehicleTypes.map(({ id }) => id),
-          perType: CARS_TIMED_PER_TYPE,
-        }),
-  ]);
+  const [emptyStreets, cars] = await ctx.map.roads.whenSpare(() =>
+    Promise.all([
+      ctx.map.roads.ride(pickup, dropoff),
+      // Today's cars say nothing about a booking's.
+      scheduledFor
+        ? []
+        : carsByRoad(ctx, city, {
+            near: pickup,
+            vehicleTypeIds: city.vehicleTypes.map(({ id }) => id),
+            perType: CARS_TIMED_PER_TYPE,
+          }),
+    ])
+  );
   if (emptyStreets.distanceM < SHORTEST_RIDE_M) {
     throw new Refusal('same_place', { field: 'dropoff' });
   }
