@@ -32,8 +32,12 @@ test('a newcomer signs up, rides with the simulated fleet and rates the trip', a
   await expect(page.locator('.map-car').first()).toBeAttached();
   await app.requestRide();
   await app.sees(/^Arriving in/);
+  // She moves with the car, and Home lies under the trip's screen.
+  const askedOnTheWay = [];
+  page.on('request', (request) => askedOnTheWay.push(request.url()));
   await server.fleet.command({ mode: 'drive', speed: 200 });
   await app.sees('Trip complete');
+  expect(askedOnTheWay.filter((url) => url.includes('lat='))).toEqual([]);
 
   await app.choice('5 stars').click();
   await app.press('Send rating');

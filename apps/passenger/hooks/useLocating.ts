@@ -1,15 +1,23 @@
 // Keeps her whereabouts current while she is signed in.
+import type { LatLng } from '@ohtli/contract';
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
+import { useThrottledCallback } from 'use-debounce';
 import { useServices } from '../contexts/services';
 import { useWhereabouts } from '../store/whereabouts';
 
 // A position may never come. She can type a pickup meanwhile.
 const PATIENCE_MS = 5000;
+// Asking about every position of a moving car would use up her requests.
+const SETTLE_MS = 3000;
 
 export function useLocating(): void {
   const { locator } = useServices();
   const [allowed, setAllowed] = useState<boolean>();
+  const settle = useThrottledCallback(
+    (lately: LatLng) => useWhereabouts.setState({ lately }),
+    SETTLE_MS
+  );
 
   useEffect(() => {
     const check = (ask: boolean) =>
@@ -36,11 +44,13 @@ export function useLocating(): void {
       ? locator.watch((here) => {
           clearTimeout(patience);
           useWhereabouts.setState({ status: 'found', here });
+          settle(here);
         })
       : undefined;
     return () => {
       clearTimeout(patience);
+      settle.cancel();
       stop?.();
     };
-  }, [locator, allowed]);
+  }, [locator, allowed, settle]);
 }

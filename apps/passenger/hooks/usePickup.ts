@@ -1,5 +1,6 @@
 // Where her next ride starts: the place that she chose, or else where she is.
 import type { Point } from '@ohtli/contract';
+import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { queryCache } from '../api/cache';
 import { cityQuery, placeAtQuery } from '../api/places';
@@ -8,11 +9,15 @@ import { useWhereabouts } from '../store/whereabouts';
 
 export function usePickup() {
   const chosen = useRideDraft(({ pickup }) => pickup);
-  const here = useWhereabouts(({ here }) => here);
+  const here = useWhereabouts(({ lately }) => lately);
+  const enabled = useIsFocused();
   const spot = chosen ?? here;
-  const { data: city } = useQuery(cityQuery(spot));
+  const { data: city } = useQuery({ ...cityQuery(spot), enabled });
   const outside = spot !== undefined && city === null;
-  const named = useQuery(placeAtQuery(!chosen && city ? here : undefined));
+  const named = useQuery({
+    ...placeAtQuery(!chosen && city ? here : undefined),
+    enabled,
+  });
 
   /** Waits for the street's name if need be. Nothing if she must type a pickup. */
   async function resolve(): Promise<Point | undefined> {

@@ -6,6 +6,8 @@ import { hersAlone } from './kept';
 interface Whereabouts {
   status: 'locating' | 'found' | 'denied' | 'unavailable';
   here?: LatLng;
+  /** Follows `here` every few seconds. It is what the server is asked about. */
+  lately?: LatLng;
 }
 
 export const useWhereabouts = hersAlone(

@@ -9,7 +9,7 @@ import { CENTRAL_MEXICO_CITY } from '../../utils/map-frames';
 
 export function NeighbourhoodMap({ recentred }: { recentred: number }) {
   const { spot, chosen, city } = usePickup();
-  const here = useWhereabouts(({ here }) => here);
+  const here = useWhereabouts(({ lately }) => lately);
   const cars = useQuery({
     ...nearbyCarsQuery(spot),
     enabled: useIsFocused() && !!city,
