@@ -36,8 +36,8 @@
   background: rgb(var(--card));
   color: rgb(var(--ink));
   font:
-    14px/1.4 system-ui,
-    Roboto,
+    14px/1.4 Roboto,
+    system-ui,
     sans-serif;
 }
 

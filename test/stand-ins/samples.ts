@@ -137,7 +137,7 @@ export const sharedTrip = {
   status: trip.status,
   parcel: false,
   passengerFirstName: 'Ana',
-  vehicleLabel: car.label,
+  vehicleType,
   operatorAlerted: false,
   arrivalOverdue: false,
   ...nulls('position endedAt driver route passengerPosition'),

@@ -12,6 +12,7 @@ import { useBottomGap } from './useBottomGap';
 
 /** With the map's own margin, this clears the controls. */
 const CONTROLS_INSET = 28;
+const CONTROLS_REST = 44;
 const HANDLE_HEIGHT = 20;
 /** Pulled down, the sheet still shows its heading. */
 const LOWERED_HEIGHT = 80;
@@ -53,10 +54,12 @@ interface Props {
   controls: ReactNode;
   /** Stays below the sheet, however long its content is. */
   actions?: ReactNode;
+  /** The sheet holds a form, and may cover the map. */
+  tall?: boolean;
   children: ReactNode;
 }
 
-export function MapPage({ map, controls, actions, children }: Props) {
+export function MapPage({ map, controls, actions, tall, children }: Props) {
   const safeTop = useSafeAreaInsets().top;
   const bottomGap = useBottomGap(!!actions);
   const [pageHeight, setPageHeight] = useState(0);
@@ -65,7 +68,7 @@ export function MapPage({ map, controls, actions, children }: Props) {
 
   const top = safeTop + CONTROLS_INSET;
   const tallest = Math.max(
-    pageHeight - top - LEAST_MAP_HEIGHT,
+    pageHeight - top - (tall ? CONTROLS_REST : LEAST_MAP_HEIGHT),
     Math.min(pageHeight - safeTop, LEAST_SHEET_HEIGHT)
   );
   const openHeight = Math.min(contentHeight + HANDLE_HEIGHT, tallest);

@@ -36,6 +36,7 @@ export function RideOptionsScreen({
   return (
     <MapPage
       map={<QuotedRouteMap ride={ride} polyline={route?.polyline} />}
+      tall={sendsParcel}
       controls={<BackTile />}
       actions={
         <>

@@ -28,6 +28,7 @@ export * from './rules/sharing';
 export * from './rules/time';
 export * from './rules/trip-status';
 export * from './rules/trip-windows';
+export * from './rules/vehicle-names';
 export * from './schemas/accounts';
 export * from './schemas/cities';
 export * from './schemas/drivers';

@@ -44,6 +44,7 @@ export const sharedTripSchema = tripSchema
   .pick({
     version: true,
     status: true,
+    vehicleType: true,
     position: true,
     endedAt: true,
     checkInAt: true,
@@ -55,7 +56,6 @@ export const sharedTripSchema = tripSchema
     /** It carries a package, which she sent. */
     parcel: z.boolean(),
     passengerFirstName: z.string(),
-    vehicleLabel: z.string(),
     driver: driverPublicSchema
       .omit({ id: true, name: true, vehicleTypeId: true })
       .extend({ firstName: z.string() })

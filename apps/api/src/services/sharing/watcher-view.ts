@@ -51,7 +51,7 @@ export async function watcherView(
     status: trip.status,
     parcel: isParcel(trip),
     passengerFirstName: firstName(user.name),
-    vehicleLabel: trip.vehicleType.label,
+    vehicleType: trip.vehicleType,
     driver: driver && {
       firstName: firstName(driver.name),
       photoUrl: driver.photoUrl,

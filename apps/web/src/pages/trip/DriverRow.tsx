@@ -1,12 +1,13 @@
 // Who is driving, in which vehicle, with which plate.
-import type { SharedTrip } from '@ohtli/contract';
+import { nameOfVehicle, type SharedTrip } from '@ohtli/contract';
 import { star } from 'ionicons/icons';
 import { useState } from 'react';
 import { Glyph } from '../../components/Glyph';
+import { language } from '../../language';
 import { WORDS } from './words';
 
 export function DriverRow({
-  trip: { driver, vehicleLabel },
+  trip: { driver, vehicleType },
 }: {
   trip: SharedTrip;
 }) {
@@ -38,7 +39,8 @@ export function DriverRow({
           </span>
         </p>
         <p className="text-secondary text-muted">
-          {vehicleLabel} · {driver.vehicleMake} {driver.vehicleColor}
+          {nameOfVehicle(vehicleType, language)} · {driver.vehicleMake}{' '}
+          {driver.vehicleColor}
         </p>
       </div>
       <p className="shrink-0 rounded-lg border-2 border-ink px-2 py-1 text-lead font-bold tracking-wide">
