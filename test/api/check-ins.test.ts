@@ -143,6 +143,23 @@ test("the driver's arrival and a question go by SMS only when she has no socket"
   assert.equal(await textsLike(unfollowed, /Rocío has arrived.*A12-BCD/), 1);
 });
 
+test("the driver's arrival is texted once if her socket turns out to be dead", async () => {
+  const ride = await rideAt(server, 'driver_assigned');
+  const { id, driver } = ride;
+  async function textsAfter(ending: 'close' | 'terminate', feed) {
+    feed.socket[ending]();
+    await eventually(async () => !(await isFollowed(server.ctx.db, id)));
+    return textsLike(ride, /has arrived/);
+  }
+
+  const feed = await follow(ride);
+  await driver.call('arriveAtPickup', { id });
+  assert.equal(await textsLike(ride, /has arrived/), 0);
+  assert.equal(await textsAfter('close', feed), 0);
+  assert.equal(await textsAfter('terminate', await follow(ride)), 1);
+  assert.equal(await textsAfter('terminate', await follow(ride)), 1);
+});
+
 test("the driver's end and her own word are separate facts", async () => {
   const ride = await rideAt(server, 'in_progress');
   const { id, ana, driver, share } = ride;

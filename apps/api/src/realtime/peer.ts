@@ -7,12 +7,18 @@ export type Outgoing = ServerEvent | Dated<ServerEvent>;
 
 /** The standard close code that asks a client to reconnect. */
 export const TRY_AGAIN = 1013;
+const NO_CLOSE_FRAME = 1006;
 
 // A client this far behind is dropped. It catches up when it reconnects.
 const MOST_BUFFERED_BYTES = 256 * 1024;
 
 export class Peer {
-  constructor(private readonly socket: WebSocket) {}
+  /** It ended with no goodbye, so its last events may never have arrived. */
+  wasCut = false;
+
+  constructor(private readonly socket: WebSocket) {
+    socket.once('close', (code) => (this.wasCut = code === NO_CLOSE_FRAME));
+  }
 
   send(event: Outgoing): void {
     if (this.socket.bufferedAmount > MOST_BUFFERED_BYTES)

@@ -8,10 +8,13 @@ import {
   keepFollowers,
   RENEW_FOLLOWERS_S,
   type Follower,
-  type LeftAsking,
+  type LeftWaiting,
 } from '../database/queries/followers';
 import type { Context } from '../services/context';
-import { textQuestion } from '../services/safety/passenger-texts';
+import {
+  textDriverArrival,
+  textQuestion,
+} from '../services/safety/passenger-texts';
 import type { Peer } from './peer';
 
 export class Presence {
@@ -19,6 +22,7 @@ export class Presence {
   private readonly inTurn = pLimit(1);
   private readonly came = new Set<Follower>();
   private readonly left: string[] = [];
+  private readonly cut: string[] = [];
 
   constructor(private readonly ctx: Context) {
     ctx.background.every(RENEW_FOLLOWERS_S * 1000, 'Renewing presence', () => {
@@ -26,7 +30,7 @@ export class Presence {
         trips.forEach((follower) => this.came.add(follower));
       this.save();
       return this.inTurn(async () =>
-        this.textInstead(await dropStaleFollowers(ctx.db))
+        this.textInstead(await dropStaleFollowers(ctx.db), { wasCut: true })
       );
     });
   }
@@ -50,25 +54,39 @@ export class Presence {
     const follower = this.byPeer.get(peer)?.get(tripId);
     if (!follower) return;
     this.byPeer.get(peer)?.delete(tripId);
-    this.left.push(follower.id);
+    (peer.wasCut ? this.cut : this.left).push(follower.id);
     this.save();
   }
 
-  /** The socket may have been dead already when she was asked. */
-  private async textInstead(trips: LeftAsking[]): Promise<void> {
-    for (const trip of trips)
-      await this.ctx.db.transaction((tx) => textQuestion(this.ctx, trip, tx));
+  /**
+   * An open question is texted however she left. The driver's arrival needs no
+   * answer, and an app that closed its own socket has shown it.
+   */
+  private async textInstead(trips: LeftWaiting[], how: { wasCut: boolean }) {
+    const { ctx } = this;
+    for (const trip of trips) {
+      if (trip.checkIn)
+        await ctx.db.transaction((tx) => textQuestion(ctx, trip, tx));
+      if (how.wasCut && trip.status === 'driver_arrived')
+        await ctx.db.transaction((tx) => textDriverArrival(ctx, trip.id, tx));
+    }
+  }
+
+  private async drop(ids: string[], how: { wasCut: boolean }) {
+    if (ids.length > 0)
+      await this.textInstead(await dropFollowers(this.ctx.db, ids), how);
   }
 
   private save(): void {
     const { background, db } = this.ctx;
     background.run('Saving presence', () =>
       this.inTurn(async () => {
-        const [came, left] = [[...this.came], this.left.splice(0)];
+        const came = [...this.came];
+        const [left, cut] = [this.left.splice(0), this.cut.splice(0)];
         this.came.clear();
         if (came.length > 0) await keepFollowers(db, came);
-        if (left.length > 0)
-          await this.textInstead(await dropFollowers(db, left));
+        await this.drop(left, { wasCut: false });
+        await this.drop(cut, { wasCut: true });
       })
     );
   }

@@ -1,7 +1,7 @@
 // Which trips a passenger is following on a live socket, on any server. These
 // times are the database's own: they measure a connection, not a rule.
-import type { CheckInReason } from '@ohtli/contract';
 import type { Db } from '../connection';
+import type { TripRow } from '../models/trips';
 
 export const RENEW_FOLLOWERS_S = 10;
 // A server that died stops renewing its rows.
@@ -22,22 +22,20 @@ export async function keepFollowers(db: Db, followers: Follower[]) {
   );
 }
 
-/** A trip that lost a follower while she had a question to answer. */
-export interface LeftAsking {
-  id: string;
-  checkIn: CheckInReason;
-}
+/** A trip that lost a follower while a question or a driver waited for her. */
+export type LeftWaiting = Pick<TripRow, 'id' | 'status' | 'checkIn'>;
 
 const dropping = (condition: string) => `
   with dropped as (delete from trip_followers where ${condition} returning trip_id)
-  select id, check_in as "checkIn" from trips
-  where id in (select trip_id from dropped) and check_in is not null`;
+  select id, status, check_in as "checkIn" from trips
+  where id in (select trip_id from dropped)
+    and (check_in is not null or status = 'driver_arrived')`;
 
 export const dropFollowers = (db: Db, ids: string[]) =>
-  db.rows<LeftAsking>(dropping('id = any($1)'), [ids]);
+  db.rows<LeftWaiting>(dropping('id = any($1)'), [ids]);
 
 export const dropStaleFollowers = (db: Db) =>
-  db.rows<LeftAsking>(dropping(`not (${FRESH})`));
+  db.rows<LeftWaiting>(dropping(`not (${FRESH})`));
 
 export async function isFollowed(db: Db, tripId: string) {
   const rows = await db.rows(

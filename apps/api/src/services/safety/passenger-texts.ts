@@ -54,22 +54,28 @@ const newsJob = (news: News): Job<{ tripId: string }> => ({
   },
 });
 
+/** One text for what happened `at`, however often her connection comes and goes. */
+const once = (news: string, at: Date | null): Quota => ({
+  key: `texted ${news} ${at?.getTime()}`,
+  limit: 1,
+  windowS: DAY_S,
+  refusal: 'too_many_texts',
+});
+
 export const driverArrivedJob = newsJob({
   name: 'driver-arrived',
   lane: 'texts',
   words: ({ status, driver }) =>
     status === 'driver_arrived' && driver ? driverArrivedText(driver) : null,
+  limit: ({ id, driverArrivedAt }) => once(`arrival ${id}`, driverArrivedAt),
 });
+
+export const textDriverArrival = (ctx: Context, tripId: string, tx: Tx) =>
+  enqueue(ctx, driverArrivedJob, { tripId }, tx);
 
 const question: Pick<News, 'words' | 'limit'> = {
   words: ({ checkIn }) => checkIn && CHECK_IN_TEXTS[checkIn],
-  // Once, however often her connection comes and goes.
-  limit: ({ id, checkInAt }) => ({
-    key: `texted ${id} ${checkInAt?.getTime()}`,
-    limit: 1,
-    windowS: DAY_S,
-    refusal: 'too_many_texts',
-  }),
+  limit: ({ id, checkInAt }) => once(`question ${id}`, checkInAt),
 };
 
 export const watcherQuestionJob = newsJob({
@@ -101,6 +107,5 @@ export const arrivalReminderJob = newsJob({
 });
 
 export const tellOfDriverArrival: Consequence = async (ctx, trip, move, tx) => {
-  if (move.to !== 'driver_arrived') return;
-  await enqueue(ctx, driverArrivedJob, { tripId: trip.id }, tx);
+  if (move.to === 'driver_arrived') await textDriverArrival(ctx, trip.id, tx);
 };
