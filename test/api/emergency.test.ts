@@ -6,7 +6,7 @@ import {
   resolveAlert,
 } from '@ohtli/api/services/safety/alert-desk';
 import { SPOTS } from '../../dev/demo/spots';
-import { refusal } from '../support/assertions';
+import { eventually, refusal } from '../support/assertions';
 import { newPassenger } from '../support/people';
 import {
   addContact,
@@ -103,6 +103,38 @@ test('an alert that arrives hours late is still told, with no dead link', async 
     /EMERGENCY.*A12-BCD\.$/
   );
   assert.deepEqual(await operatorNotices(id), [1, 1]);
+});
+
+test('after a long outage of the SMS gateway, an alert goes out at once', async (t) => {
+  const { id, ana } = await rideAt(server, 'in_progress');
+  await server.advance(0);
+  const outage = t.mock.method(server.sms, 'send', () =>
+    Promise.reject(new Error('The gateway is down'))
+  );
+  await ana.call('raiseEmergency', { id, alertId: randomUUID() });
+  const waiting = `name = 'urgent' and state = 'retry'`;
+  const until = (sql) =>
+    eventually(async () => (await server.ctx.db.rows(sql))[0]);
+  await until(
+    `update pgboss.job set retry_count = 20, start_after = now()
+     where ${waiting} returning id`
+  );
+  await until(
+    `select id from pgboss.job where ${waiting} and retry_count > 20`
+  );
+
+  outage.mock.restore();
+  await eventually(async () => (await operatorNotices(id))[0] === 1);
+});
+
+test('once she has called for help, she is not asked whether all is well', async () => {
+  const { id, ana, driver, trip } = await rideAt(server, 'in_progress');
+  await ana.call('raiseEmergency', { id, alertId: randomUUID() });
+  for (let sent = 0; sent < 3; sent++) {
+    await server.advance(1);
+    await driver.moveTo(SPOTS.delValle);
+  }
+  assert.equal((await trip()).checkIn, null);
 });
 
 test('no one else can raise, answer or confirm on her trip', async () => {

@@ -24,6 +24,8 @@ export async function askIfWell(
 ) {
   // Asking again must not put off the operator's alert.
   if (trip.checkInDueAt) return;
+  // She has said that all is not well, and her app offers no way to answer.
+  if (trip.emergencyAt) return;
   const checkInAt = ctx.clock.now();
   const checkInDueAt =
     checkIn === 'watcher' ? null : addSeconds(checkInAt, WAITS.checkInAnswer);
