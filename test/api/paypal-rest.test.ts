@@ -2,6 +2,8 @@ import assert from 'node:assert/strict';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { test } from 'node:test';
+import { payPalOrders } from '@ohtli/api/gateways/paypal/orders';
+import { payPalPayments } from '@ohtli/api/gateways/paypal/payments';
 import { asDecline, payPalRest } from '@ohtli/api/gateways/paypal/rest';
 
 const token = (name, expires_in = 32_400) => [
@@ -27,7 +29,7 @@ async function scripted(t, replies) {
     PAYPAL_CLIENT_SECRET: 'secret',
     PAYPAL_TIMEOUT_MS: 15_000,
   });
-  return { heard, ask: () => rest({ method: 'get', url: '/' }) };
+  return { heard, rest, ask: () => rest({ method: 'get', url: '/' }) };
 }
 
 test('calls share one token until it runs out or is rejected', async (t) => {
@@ -81,4 +83,45 @@ test("a fault in the merchant's account is never her decline", async (t) => {
   ]);
   assert.equal((await ask().catch(asDecline)).issue, 'INSTRUMENT_DECLINED');
   await assert.rejects(ask().catch(asDecline), /AUTH_CAPTURE_NOT_ENABLED/);
+});
+
+test('a hold is taken for gone only when PayPal itself says so', async (t) => {
+  const { rest } = await scripted(t, [
+    token('a'),
+    ...Array(3).fill([404, '<h1>Not Found</h1>']),
+    [404, { name: 'RESOURCE_NOT_FOUND' }],
+  ]);
+  const release = () =>
+    payPalPayments(rest).release({ key: 'K', orderId: 'O', amount: 7100 });
+  await assert.rejects(release(), /404/);
+  assert.equal(await release(), 'refused');
+});
+
+test('3-D Secure declines a card that failed it, not one that was never checked', async () => {
+  const authorizations = [{ id: 'A', status: 'CREATED' }];
+  const authorized = {
+    status: 'COMPLETED',
+    purchase_units: [{ payments: { authorizations } }],
+  };
+  for (const [liability_shift, enrollment_status, status] of [
+    ['POSSIBLE', 'Y', 'held'],
+    ['NO', 'N', 'held'],
+    ['NO', 'U', 'held'],
+    ['NO', 'B', 'held'],
+    ['NO', 'Y', 'declined'],
+    ['NO', undefined, 'declined'],
+    ['UNKNOWN', 'U', 'declined'],
+  ]) {
+    const three_d_secure = { enrollment_status };
+    const card = { authentication_result: { liability_shift, three_d_secure } };
+    const checked = { status: 'CREATED', payment_source: { card } };
+    const orders = payPalOrders(async ({ method }) =>
+      method === 'get' ? checked : authorized
+    );
+    assert.deepEqual(
+      await orders.authorizeApproved('K', 'O'),
+      { status },
+      `${liability_shift} ${enrollment_status}`
+    );
+  }
 });

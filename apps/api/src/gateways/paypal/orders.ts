@@ -88,12 +88,10 @@ export function payPalOrders(rest: PayPalRest): Orders {
 
     async authorizeApproved(key, orderId) {
       const order = await readOrder(rest, orderId);
-      const { status, liabilityShift, authorizations } = order;
-      const answered = status === 'APPROVED' || liabilityShift;
+      const { status, bankCheck, authorizations } = order;
+      const answered = status === 'APPROVED' || bankCheck;
       if (authorizations.length > 0 || !answered) return authorizationOf(order);
-      if (liabilityShift === 'NO' || liabilityShift === 'UNKNOWN') {
-        return { status: 'declined' };
-      }
+      if (bankCheck === 'failed') return { status: 'declined' };
       return authorize(`${key}-approved`, orderId, {});
     },
   };

@@ -85,8 +85,10 @@ export function payPalRest(settings: PayPalSettings): PayPalRest {
 
   /** How long PayPal asks us to wait. Throws if asking again is no use. */
   function pauseAskedBy({ status, data, headers }: AxiosResponse): number {
-    const refusal = new PayPalRefusal(status, failureShape.parse(data));
-    if (!isPassing(refusal)) throw refusal;
+    // A proxy's 404 or a sign-in's 403 says nothing about what we asked for.
+    const failure = failureShape.safeParse(data).data;
+    const refusal = failure && new PayPalRefusal(status, failure);
+    if (refusal && !isPassing(refusal)) throw refusal;
     if (status === 401) session = undefined;
     return Number(headers['retry-after']) * 1000 || 0;
   }

@@ -10,14 +10,12 @@ const links = z
 export const approvalLink = (among: z.infer<typeof links>) =>
   among.find(({ rel }) => rel === 'payer-action')?.href;
 
-export const failureShape = z
-  .object({
-    name: z.string(),
-    debug_id: z.string().optional(),
-    details: z.array(z.object({ issue: z.string() })).catch([]),
-    links,
-  })
-  .catch({ name: 'UNKNOWN', details: [], links: [] });
+export const failureShape = z.object({
+  name: z.string(),
+  debug_id: z.string().optional(),
+  details: z.array(z.object({ issue: z.string() })).catch([]),
+  links,
+});
 export type Failure = z.infer<typeof failureShape>;
 
 /** An authorization, a capture or a refund. */
@@ -41,11 +39,25 @@ const unit = z.object({
     .prefault({}),
 });
 
-const authenticated = z.object({
-  authentication_result: z
-    .object({ liability_shift: z.string().optional() })
-    .optional(),
-});
+// Her bank has no 3-D Secure, or it was unavailable, or it was bypassed.
+const NEVER_CHECKED = ['N', 'U', 'B'];
+
+/** A card shifts no liability if it fails the check, but also if it had none. */
+const bankCheck = z
+  .object({
+    liability_shift: z.string().optional(),
+    three_d_secure: z
+      .object({ enrollment_status: z.string().default('') })
+      .prefault({}),
+  })
+  .transform(({ liability_shift: shift, three_d_secure }) => {
+    if (!shift) return undefined;
+    const excused = NEVER_CHECKED.includes(three_d_secure.enrollment_status);
+    const failed = shift === 'UNKNOWN' || (shift === 'NO' && !excused);
+    return failed ? 'failed' : 'cleared';
+  });
+
+const authenticated = z.object({ authentication_result: bankCheck.optional() });
 
 export const orderShape = z
   .object({
@@ -58,8 +70,7 @@ export const orderShape = z
     status,
     approvalUrl: approvalLink(links),
     /** Set once a card has been through 3-D Secure. */
-    liabilityShift:
-      payment_source?.card?.authentication_result?.liability_shift,
+    bankCheck: payment_source?.card?.authentication_result,
     ...purchase_units[0].payments,
   }));
 export type PayPalOrder = z.infer<typeof orderShape>;
