@@ -2,6 +2,8 @@
 // never runs backwards when the server restarts.
 import type { OhtliServer } from '@ohtli/api/app';
 import type { Db } from '@ohtli/api/database/connection';
+import { RideWatch } from '@ohtli/contract';
+import type { Fleet } from '../stand-ins/server/fleet/fleet';
 import type { MovableClock } from '../stand-ins/server/movable-clock';
 
 export async function restoreClock(db: Db, clock: MovableClock): Promise<void> {
@@ -17,7 +19,7 @@ export async function restoreClock(db: Db, clock: MovableClock): Promise<void> {
 /** Resolves after what fell due has run. */
 export async function advanceClock(
   server: OhtliServer,
-  clock: MovableClock,
+  { clock, fleet }: { clock: MovableClock; fleet: Fleet },
   seconds: number
 ): Promise<void> {
   const { db, tracker } = server.ctx;
@@ -30,5 +32,10 @@ export async function advanceClock(
   );
   await db.rows('update dev_clock set ahead = $1', [clock.aheadS + seconds]);
   clock.aheadS += seconds;
+  // Nor did a car that is being driven stand still through it.
+  for (const driverId of fleet.movingDriverIds) {
+    const { ride } = tracker.trackOf(driverId);
+    if (ride) ride.watch = Promise.resolve(new RideWatch());
+  }
   await server.runDue();
 }

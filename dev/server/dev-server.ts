@@ -21,6 +21,7 @@ import type { DevControls } from './controls';
 import { advanceClock, restoreClock } from './dev-clock';
 import { devRoutes } from './dev.routes';
 import { devPaymentRoutes } from './payments.routes';
+import { unbuiltPageRoutes } from './unbuilt-pages.routes';
 
 interface DevOptions {
   sms?: SmsInbox;
@@ -68,7 +69,7 @@ export async function startDevServer(
     mail,
     paypal,
     fleet,
-    advance: (seconds) => advanceClock(server, clock, seconds),
+    advance: (seconds) => advanceClock(server, { clock, fleet }, seconds),
     async close() {
       await fleet.stop();
       await server.close();
@@ -84,6 +85,7 @@ export async function startDevServer(
       ready ? next() : void response.sendStatus(503)
     )
     .use(devPaymentRoutes(ctx, paypalSettings.PAYPAL_API_URL))
+    .use(unbuiltPageRoutes(ctx))
     .use('/dev', devRoutes(dev));
   if (appDir) front.use(express.static(appDir));
   await server.listen(front);

@@ -89,6 +89,8 @@ test('revoking closes a page held by another process, whose log never has the to
     ...server.environment,
     PORT,
     LOG_LEVEL: 'info',
+    // The page's source will do, built or not.
+    WEB_DIR: 'apps/web',
   };
   const second = spawn(
     process.execPath,

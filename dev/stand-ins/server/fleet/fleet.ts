@@ -43,6 +43,11 @@ export class Fleet {
     private readonly serverUrl: string
   ) {}
 
+  get movingDriverIds(): string[] {
+    if (this.orders.mode !== 'drive') return [];
+    return DEMO_DRIVERS.map(({ profile }) => profile.id);
+  }
+
   /** Resolves once every driver is online, or offline. */
   async command({
     mode,
