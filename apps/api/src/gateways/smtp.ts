@@ -17,6 +17,8 @@ export function smtpMail(settings: z.infer<typeof smtpSettings>): MailGateway {
   const transport = createTransport(
     {
       url: settings.SMTP_URL,
+      // Otherwise a server that offers no STARTTLS is sent the password in clear.
+      requireTLS: new URL(settings.SMTP_URL).password !== '',
       connectionTimeout: PATIENCE_MS,
       greetingTimeout: PATIENCE_MS,
       socketTimeout: PATIENCE_MS,
