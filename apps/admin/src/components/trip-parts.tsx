@@ -1,5 +1,9 @@
 // The pieces that a trip is shown with, on whichever page.
-import { spacedPhone, type TripStatus } from '@ohtli/contract';
+import {
+  spacedPhone,
+  type DriverPublic,
+  type TripStatus,
+} from '@ohtli/contract';
 import type { ListedTrip, PassengerTag } from '@ohtli/contract/console';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
@@ -55,6 +59,19 @@ export function PassengerLines({
     />
   ) : (
     <span className="text-muted">{t('trips.deleted')}</span>
+  );
+}
+
+export function DriverLines(driver: DriverPublic) {
+  return (
+    <TwoLines
+      main={
+        <Link to={`/drivers/${driver.id}`} className="link">
+          {driver.name}
+        </Link>
+      }
+      under={`${driver.vehicleMake} ${driver.vehicleColor} · ${driver.plate}`}
+    />
   );
 }
 

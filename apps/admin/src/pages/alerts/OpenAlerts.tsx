@@ -7,14 +7,13 @@ import {
 import { mapOutline, warning } from 'ionicons/icons';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Link } from 'react-router';
 import { ParagraphField } from '../../components/form/fields';
 import { FormButton } from '../../components/form/FormButton';
 import { Ionicon } from '../../components/Ionicon';
 import { Legend } from '../../components/Legend';
 import { MapFrame } from '../../components/MapFrame';
 import { Press, PressLink } from '../../components/Press';
-import { TripStatusPill } from '../../components/trip-parts';
+import { DriverLines, TripStatusPill } from '../../components/trip-parts';
 import { TwoLines } from '../../components/TwoLines';
 import { useOpenAlerts } from '../../hooks/useOpenAlerts';
 import { clockText, momentText } from '../../utils/formats';
@@ -46,16 +45,7 @@ function AlertFacts({ passenger, driver, ...alert }: SafetyAlert) {
         }
         under={passenger.phone ? passenger.name : t('trips.deleted')}
       />
-      {driver && (
-        <TwoLines
-          main={
-            <Link to={`/drivers/${driver.id}`} className="link">
-              {driver.name}
-            </Link>
-          }
-          under={`${driver.vehicleMake} ${driver.vehicleColor} · ${driver.plate}`}
-        />
-      )}
+      {driver && <DriverLines {...driver} />}
       {positionLines(t('trips.vehicle'), alert.carPosition)}
       {positionLines(t('alerts.herPhone'), alert.passengerPosition)}
       {alert.allWellAt && (

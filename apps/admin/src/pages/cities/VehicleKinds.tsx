@@ -1,5 +1,5 @@
 // A city's vehicle types, each with its tariff and what a typical ride costs.
-import { fareFor, pesos, type VehicleKind } from '@ohtli/contract';
+import { exactPesos, fareFor, pesos, type VehicleKind } from '@ohtli/contract';
 import type { CitySetup } from '@ohtli/contract/console';
 import { addOutline } from 'ionicons/icons';
 import { useTranslation } from 'react-i18next';
@@ -57,7 +57,7 @@ export function VehicleKinds({ id, vehicleTypes }: CitySetup) {
           ...RATES.map((rate) => ({
             heading: t(`vehicles.${rate}`),
             numeric: true,
-            cell: (kind: VehicleKind) => pesos(kind[rate]),
+            cell: (kind: VehicleKind) => exactPesos(kind[rate]),
           })),
           {
             heading: t('vehicles.sample', SAMPLE_TEXTS),

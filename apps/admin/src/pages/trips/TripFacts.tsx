@@ -2,26 +2,15 @@
 import { distanceText, durationText, spacedPhone } from '@ohtli/contract';
 import type { TripDossier } from '@ohtli/contract/console';
 import { useTranslation } from 'react-i18next';
-import { Link } from 'react-router';
 import { Facts } from '../../components/Facts';
 import { Panel } from '../../components/Panel';
 import { Stars } from '../../components/Stars';
-import { PassengerLines } from '../../components/trip-parts';
+import { DriverLines, PassengerLines } from '../../components/trip-parts';
 import { TwoLines } from '../../components/TwoLines';
 import { momentText } from '../../utils/formats';
 
 export function TripFacts({ driver, ...trip }: TripDossier) {
   const { t } = useTranslation();
-  const driverLines = driver && (
-    <TwoLines
-      main={
-        <Link to={`/drivers/${driver.id}`} className="link">
-          {driver.name}
-        </Link>
-      }
-      under={`${driver.vehicleMake} ${driver.vehicleColor} · ${driver.plate}`}
-    />
-  );
   const recipient = trip.parcelRecipientPhone && (
     <TwoLines
       main={trip.parcelRecipientName}
@@ -37,7 +26,7 @@ export function TripFacts({ driver, ...trip }: TripDossier) {
       <Facts
         facts={[
           [t('trips.passenger'), <PassengerLines {...trip} />],
-          [t('trips.driver'), driverLines],
+          [t('trips.driver'), driver && <DriverLines {...driver} />],
           [t('trips.recipient'), recipient],
           [
             t('trips.bookedFor'),
