@@ -24,6 +24,7 @@ const subjectsIn = (world) => ({
   'payment-methods': world.card,
   'saved-places': world.place,
   'share-links': world.link,
+  support: world.ticket,
   tickets: world.ticket,
   trips: world.trips.live,
 });
@@ -120,6 +121,7 @@ const exceptionsIn = ({ ana, trips, ticket, boundaryFile }) => ({
   addVehicleKind: { code: 'moto' },
   changeVehicleKind: { code: 'car' },
   createShareLink: { token: newLinkToken() },
+  findTickets: { status: 'open' },
   linkEmployee: { phone: ana.phone },
   listTickets: { cursor: ticket.id },
   rateTrip: { id: trips.billed.id },
