@@ -6,13 +6,16 @@ import { Refusal } from '../../../errors/refusal';
 export const MOST_STATEMENT_LINES = 20_000;
 const HEADER_WITHIN = { lines: 50, characters: 50_000 };
 const SWALLOWED_LINE = /[\r\n]'?[\d/-]{6,10}'?[,;|\t]/;
+const QUOTED_WHOLE = /^"(.*)"$/gm;
+const TELLS_DIRECTION =
+  /^(\+|abono|cargo|dep[oó]sito|retiro|cr[eé]dito|d[eé]bito|ingreso|egreso)$/i;
 
 /** Matched against a heading's plain letters. An accented one may be garbled. */
 const HEADINGS = {
   date: /^(fecha|d.?a$|date)/,
-  deposit: /^(importe|monto)?(abono|dep.?sit|credit)/,
+  deposit: /^(importe|monto)?(abono|dep.?sit|credit)(?!ante|.*(cargo|debit))/,
   amount: /^(importe|monto|amount)(mxn|mn)?$/,
-  sign: /^(cargoabono|abonocargo|signo|naturaleza|tipo$|tipodemovimiento)/,
+  sign: /^(cargoabono|abonocargo|ca$|signo|naturaleza|tipo$|tipodemovimiento)/,
   reference: /^(no|num|numerode)?ref/,
   description: /^(concepto|descrip|detalle|leyenda)/,
 };
@@ -41,6 +44,14 @@ const bare = (cell = '') =>
     .replace(/^=?["']|["']$/g, '')
     .trim();
 
+/** A spreadsheet that opened the file as one column saves each line as a cell. */
+const unquoteLines = (text: string) =>
+  text.replace(QUOTED_WHOLE, (line, inside: string) => {
+    const pieces = inside.split('""');
+    const isOneCell = !pieces.some((piece) => piece.includes('"'));
+    return isOneCell ? pieces.join('"') : line;
+  });
+
 const dialect = (delimiter: string): Options => ({
   delimiter,
   record_delimiter: ['\r\n', '\n', '\r'],
@@ -63,12 +74,12 @@ function columnsIn(line: string, delimiter: string) {
 
   const [date] = all('date');
   const [deposit] = all('deposit');
-  const [amount = deposit] = deposit === undefined ? all('amount') : [];
-  const [sign] = deposit === undefined ? all('sign') : [];
+  const amount = deposit ?? all('amount')[0];
   const [references, descriptions] = [all('reference'), all('description')];
   if (date === undefined || amount === undefined) return null;
   if (references.length + descriptions.length === 0) return null;
-  return { keys, date, amount, sign, references, descriptions };
+  const onlyDeposits = deposit !== undefined;
+  return { keys, date, amount, onlyDeposits, references, descriptions };
 }
 
 function findHeader(text: string) {
@@ -98,7 +109,23 @@ function recordsIn(table: string, delimiter: string, linesAbove: number) {
   }
 }
 
-export function movementsIn(text: string): Movement[] {
+/** Banks head it in many ways, so it is also known by what its cells say. */
+function signColumn(header: ReturnType<typeof findHeader>, rows: string[][]) {
+  if (header.onlyDeposits) return undefined;
+  const freeText = [...header.references, ...header.descriptions];
+  const columns = [...header.keys.keys()].filter(
+    (column) => !freeText.includes(column)
+  );
+  return (
+    columns.find((column) => HEADINGS.sign.test(header.keys[column] ?? '')) ??
+    columns.find((column) =>
+      rows.some((cells) => TELLS_DIRECTION.test(bare(cells[column])))
+    )
+  );
+}
+
+export function movementsIn(saved: string): Movement[] {
+  const text = unquoteLines(saved);
   const header = findHeader(text);
   const records = recordsIn(
     text.slice(header.start),
@@ -111,22 +138,30 @@ export function movementsIn(text: string): Movement[] {
     });
   }
 
+  const sign = signColumn(header, records.slice(1));
   return records.flatMap((cells, index) => {
     const line = header.index + index + 1;
     const at = (column: number) => bare(cells[column]);
     // The header comes again where two exports were joined.
     if (keyOf(at(header.date)) === header.keys[header.date]) return [];
-    // An unquoted comma pushes the cells after it under the wrong headings, and
-    // a stray quote takes the lines after it for part of one cell.
+    // An unquoted comma pushes the cells after it under the wrong headings,
+    // another separator leaves a line unsplit, and a stray quote takes the lines
+    // after it for part of one cell.
     const spills = cells.slice(header.keys.length).some((cell) => bare(cell));
-    if (spills || cells.some((cell) => SWALLOWED_LINE.test(cell))) {
+    const isUnsplit =
+      cells.length <= header.amount && SWALLOWED_LINE.test(`\n${at(0)}`);
+    if (
+      spills ||
+      isUnsplit ||
+      cells.some((cell) => SWALLOWED_LINE.test(cell))
+    ) {
       throw new Refusal('statement_broken_line', { values: { line } });
     }
     return {
       line,
       date: at(header.date),
       amount: at(header.amount),
-      sign: header.sign === undefined ? undefined : at(header.sign),
+      sign: sign === undefined ? undefined : at(sign),
       references: header.references.map(at),
       descriptions: header.descriptions.map(at),
     };

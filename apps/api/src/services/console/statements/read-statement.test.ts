@@ -66,6 +66,12 @@ for (const [shape, lines] of Object.entries(EXPORTS)) {
       }
     }
   });
+
+  test(`it reads ${shape}, opened as one column and saved so`, () => {
+    const rows = lines.map((line) => [line]);
+    for (const quoted of [false, true])
+      assert.deepEqual(read(stringify(rows, { quoted })), DEPOSITS);
+  });
 }
 
 test('saving it again in a spreadsheet changes nothing', () => {
@@ -120,6 +126,32 @@ test("our reference is found in her text when the bank's own is a date", () => {
   );
 });
 
+test('a withdrawal is never a deposit, whatever heads the column that says so', () => {
+  for (const [heading, credit, debit] of [
+    ['Tipo Movimiento', 'ABONO', 'CARGO'],
+    ['Operación', 'Depósito', 'Retiro'],
+    ['Tipo', 'Ingreso', 'Egreso'],
+    ['Abono/Cargo', '+', '-'],
+    ['Crédito/Débito', 'Crédito', 'Débito'],
+    ['C/A', 'A', 'C'],
+    ['+/-', '+', '-'],
+  ]) {
+    const file = [
+      `Fecha,Depositante,${heading},Importe,Referencia,Concepto`,
+      `05/01/2027,,${credit},74.00,4830917,retiro`,
+      `06/01/2027,,${debit},118.00,9164023,abono`,
+    ].join('\n');
+    assert.deepEqual(read(file), [DEPOSITS[0]], heading);
+  }
+});
+
+test('a C with no A beside it may be cargo or crédito, and is asked about', () => {
+  assert.throws(
+    () => read('Fecha,Naturaleza,Importe,Referencia\n05/01/2027,C,74,4830917'),
+    { code: 'statement_bad_sign' }
+  );
+});
+
 test('a statement reaches its last movement, even a withdrawal', () => {
   const file = Buffer.from(
     'Fecha,Concepto,Importe\n07/01/2027,comisión,-5\n05/01/2027,4830917,74'
@@ -149,6 +181,7 @@ test('a line that cannot be read for sure is refused by its number', () => {
     ['statement_bad_amount', '05/01/2027,7702458,,1.250'],
     ['statement_bad_amount', '05/01/2027,7702458,,#####'],
     ['statement_broken_line', '05/01/2027,7702458,,1,250.00'],
+    ['statement_broken_line', '05/01/2027;7702458;;1250.00'],
     [
       'statement_broken_line',
       '05/01/2027,7702458,"viaje,74\n06/01/2027,9164023,,118',

@@ -10,12 +10,22 @@ import { daysOf, type DateClues } from './days';
 import { movementsIn, type Movement } from './movements';
 
 const NO_AMOUNT = /^[\s$–—-]*$/;
-const CREDIT = /^(\+|a$|abono|dep[oó]s|cr[eé]d)/i;
-const DEBIT = /^([-−–]|c$|cargo|retiro|d[eé]b)/i;
+const CREDIT = /^(\+|a$|abono|dep[oó]s|cr[eé]d|ingreso)/i;
+const DEBIT = /^([-−–]|cargo|retiro|d[eé]b|egreso)/i;
 const SUMMARY = /^((sub|gran )?total|suma|saldo)/i;
 const LIKE_A_DATE =
   /^([a-z]{3}\.? )?\d{1,4}\W{1,2}([a-z]{3}\W{1,2})?\d|^\d{5,8}\b/;
 const MOST_CENTAVOS = 2 ** 31 - 1;
+
+/** A lone C could be crédito. It is cargo only where abono is an A. */
+function spellOutCargos(movements: Movement[]): Movement[] {
+  const isSigned = ({ sign }: Movement, letter: string) =>
+    sign?.toUpperCase() === letter;
+  if (!movements.some((movement) => isSigned(movement, 'A'))) return movements;
+  return movements.map((movement) =>
+    isSigned(movement, 'C') ? { ...movement, sign: 'cargo' } : movement
+  );
+}
 
 /** Zero for a withdrawal. */
 function depositedBy({ line, amount, sign }: Movement): number {
@@ -65,7 +75,7 @@ export function readStatement(
   clues: DateClues
 ): BankStatement {
   const text = textOf(file).replaceAll('\0', '').normalize('NFKC');
-  const movements = movementsIn(text).filter(isMovement);
+  const movements = spellOutCargos(movementsIn(text).filter(isMovement));
   const days = daysOf(movements, clues);
   const reaches = days.toSorted().at(-1);
   if (!reaches) throw new Refusal('statement_empty');
