@@ -10,6 +10,7 @@ import { importMap, mapIdOf } from '@ohtli/api/maps/import/import-map';
 import { latestImport } from '@ohtli/api/maps/street-map';
 import { demoExtract } from '../demo/map';
 import { withExtractFile } from '../demo/map/extract-file';
+import { refuseRealDatabase } from '../demo/operator';
 import { fitDemoCitiesToMap } from '../demo/seed';
 import { ensureDatabase } from './databases';
 
@@ -30,6 +31,7 @@ export async function prepareDatabase(
   }
 
   try {
+    await refuseRealDatabase(db);
     await migrateDatabase(db);
     if (environment.MAP_FILE) await useMap(environment.MAP_FILE);
     else await withExtractFile(demoExtract(), useMap);
