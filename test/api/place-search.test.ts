@@ -72,6 +72,7 @@ test('a corner is found however it is joined', async () => {
     '&',
     '/',
     'casi esq',
+    'a la altura de',
     'and',
     '',
   ];
@@ -169,6 +170,12 @@ test('the nearest namesake is first, unless she says where', async () => {
     assert.match((await first(q)).address, /San Felipe/, q);
   assert.match((await first('orizaba gdl')).address, /Guadalajara/);
   await assertFirst(['farmacia guadalajara'], 'Farmacia Guadalajara');
+});
+
+test('saying where she stands by a place finds only that place', async () => {
+  const plain = await search('parque españa');
+  for (const where of ['Frente al', 'afuera del', 'a un lado del', 'atrás del'])
+    assert.deepEqual(await search(`${where} parque españa`), plain, where);
 });
 
 test('search works without her position', async () => {

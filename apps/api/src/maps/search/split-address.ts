@@ -17,6 +17,9 @@ const REWRITES: [RegExp, string][] = [
     /\b(int(erior)?|de?pto|departamento|piso|local|of(icina)?|despacho)\b[\s.#]*(\d+[a-z]?|[a-z]\d*)\b/g,
     ',',
   ],
+  // "Frente al Parque España" is at the park.
+  [/^\s*((en)?frente|afuera|junto|cerca|atras|(a un|al) lado) (al?|del?) /, ''],
+  [/\b(a la )?altura del? /g, ' esquina '],
   [/\bs\/n\b|\bsin numero\b/g, ','],
   [/(\bc\.? ?p\.? ?|(?<![\w#]))(\d{5})\b/g, ', cp $2,'],
   [/\b(no|num|numero|n|ext)\b[\s.°]*(?=#?\d)/g, ' '],
