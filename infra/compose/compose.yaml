@@ -29,6 +29,10 @@ services:
     environment:
       DATABASE_URL: postgres://ohtli:${POSTGRES_PASSWORD}@database/ohtli
       PROXY_HOPS: 1
+      # nginx and the volume need these, whatever .env says.
+      HOST: 0.0.0.0
+      PORT: 3000
+      MAP_DIR: /srv/maps
     volumes:
       - maps:/srv/maps
     depends_on:
