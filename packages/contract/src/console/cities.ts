@@ -97,7 +97,6 @@ const listedCitySchema = z.object({
   paymentKinds: z.array(paymentKindField),
   vehicleTypes: z.array(vehicleKindSchema),
 });
-export type ListedCity = z.infer<typeof listedCitySchema>;
 
 const citySetupSchema = listedCitySchema.extend({
   ...areaSchema.shape,
