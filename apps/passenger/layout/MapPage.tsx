@@ -16,7 +16,7 @@ const CONTROLS_REST = 44;
 const HANDLE_HEIGHT = 20;
 /** Pulled down, the sheet still shows its heading. */
 const LOWERED_HEIGHT = 80;
-const LEAST_MAP_HEIGHT = 150;
+const LEAST_MAP_HEIGHT = 130;
 /** When a keyboard leaves little room, the sheet has it before the map. */
 const LEAST_SHEET_HEIGHT = 300;
 

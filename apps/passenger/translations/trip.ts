@@ -18,7 +18,7 @@ export const es = {
   },
   reconnecting: 'Reconectando…',
   searching: 'Buscando a tu conductor',
-  searchLeft: 'Tendrás respuesta en menos de {{time}}',
+  searchLeft: 'Sabrás en menos de {{time}}',
   searchingAgain:
     'Tu conductor no pudo seguir. Buscamos otro, con el mismo precio.',
   noDrivers: 'No hay conductores disponibles',
@@ -39,7 +39,7 @@ export const es = {
   cancelTitle: '¿Cancelar el viaje?',
   cancelTitle_parcel: '¿Cancelar el envío?',
   free: 'Cancelar ahora es gratis.',
-  freeFor: 'Cancelar es gratis durante {{time}} más.',
+  freeFor: 'Es gratis durante {{time}} más.',
   cancelFee: 'Cargo por cancelar',
   cancelFeeHint: 'Tu conductor aceptó hace más de 2 minutos.',
   reason: 'Motivo (opcional)',
