@@ -5,8 +5,8 @@ import {
   type ClientMessage,
   type ServerEvent,
 } from '@ohtli/contract';
-import 'partysocket/event-target-polyfill';
 import ReconnectingSocket from 'partysocket/ws';
+import './message-event';
 import type { LiveFeed } from '../live-feed';
 
 // A dead socket may not close for minutes. One unanswered ping gives it away.
