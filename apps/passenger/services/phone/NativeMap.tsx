@@ -4,10 +4,11 @@ import type { MapScene } from '@ohtli/theme';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { Platform, StyleSheet, View, type LayoutRectangle } from 'react-native';
 import MapView, { Marker, Polyline } from 'react-native-maps';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useColours, useScheme } from '../../themes/useColours';
 import { CarMarker, CENTRED } from './CarMarker';
 
-const MARGIN = 36;
+const MARGINS = { top: 36, bottom: 36, left: 36, right: 36 };
 // About 250 m each way, so that a single point isn't shown at rooftop level.
 const LEAST_REACH = 0.0023;
 
@@ -45,24 +46,18 @@ export function NativeMap({
   const [size, setSize] = useState<LayoutRectangle>();
   const movedByHand = useRef(false);
   const { top = 0, bottom = 0 } = insets ?? {};
+  const safeTop = useSafeAreaInsets().top;
+  // Apple's map keeps clear of the status bar by itself.
+  const paddedTop = Platform.OS === 'ios' ? Math.max(0, top - safeTop) : top;
 
   const fit = useEffectEvent(() => {
     const [first] = frame;
     if (!first) return;
     movedByHand.current = false;
-    // On Android, `mapPadding` is added to this padding already.
-    const covered =
-      Platform.OS === 'android' ? { top: 0, bottom: 0 } : { top, bottom };
+    // Both maps add `mapPadding` to this padding.
     map.current?.fitToCoordinates(
       [...frame, ...surroundings(first)].map(coordinateOf),
-      {
-        edgePadding: {
-          top: covered.top + MARGIN,
-          bottom: covered.bottom + MARGIN,
-          left: MARGIN,
-          right: MARGIN,
-        },
-      }
+      { edgePadding: MARGINS }
     );
   });
   useEffect(() => {
@@ -83,8 +78,10 @@ export function NativeMap({
       testID="map"
       style={StyleSheet.absoluteFill}
       userInterfaceStyle={scheme}
-      // Keeps the provider's credit clear of the sheet.
-      mapPadding={ready ? { top, bottom, left: 0, right: 0 } : undefined}
+      // Keeps the camera and the provider's credit clear of the sheet.
+      mapPadding={
+        ready ? { top: paddedTop, bottom, left: 0, right: 0 } : undefined
+      }
       pitchEnabled={false}
       rotateEnabled={false}
       toolbarEnabled={false}
