@@ -74,7 +74,7 @@ async function pickOnTheSystemPicker(day, time) {
   await press(/Jul 12, 1:00/);
 }
 
-test("a booking from Madrid, on the phone's own picker", async () => {
+test("a booking from Madrid, on the phone's own picker, whose reply is lost", async () => {
   const scheduledFor = '2027-07-15T14:00:00.000Z';
   const { backend } = await signedInPhone();
   await chooseDestination();
@@ -86,7 +86,9 @@ test("a booking from Madrid, on the phone's own picker", async () => {
   );
 
   const booked = { status: 'scheduled', scheduledFor };
-  backend.replies.requestTrip = { ...trip, ...booked };
+  backend.replies.requestTrip = () => {
+    throw new Error('No reply');
+  };
   backend.replies.listTrips = ({ status }) =>
     status === 'scheduled' ? [{ ...tripSummary, ...booked }] : [];
   await request();

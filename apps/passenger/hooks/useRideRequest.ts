@@ -2,20 +2,15 @@
 import type { InputOf, Quote } from '@ohtli/contract';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { queryCache } from '../api/cache';
 import { withApproval } from '../api/payments';
 import { requestTrip } from '../api/trips';
-import { clearRideDraft } from '../store/ride';
 import { isRefusal } from '../utils/failures';
-import { toastDone } from '../utils/toast';
-import { useScreens } from './useScreens';
+import { useShowNewTrip } from './useNewTrip';
 
 type Order = Omit<InputOf<'requestTrip'>, 'quoteId'>;
 
 export function useRideRequest(firstQuote: Quote) {
-  const { t } = useTranslation();
-  const screens = useScreens();
   const [quote, setQuote] = useState(firstQuote);
 
   const request = useMutation({
@@ -23,18 +18,7 @@ export function useRideRequest(firstQuote: Quote) {
       withApproval((returnUrl) =>
         requestTrip({ ...order, quoteId: quote.id, returnUrl })
       ),
-    onSuccess(trip) {
-      if (trip.status === 'scheduled') {
-        toastDone(t('booking.booked'));
-        screens.popTo('Tabs', {
-          screen: 'Trips',
-          params: { list: 'scheduled' },
-        });
-      } else {
-        screens.startOver('Trip', { tripId: trip.id });
-      }
-      clearRideDraft();
-    },
+    onSuccess: useShowNewTrip(),
     onError(error) {
       if (!isRefusal(error, 'quote_expired')) return;
       setQuote(error.body.quote as Quote);

@@ -11,6 +11,7 @@ import { useKeptHistory } from '../hooks/useKeptHistory';
 import { useLiveTrips } from '../hooks/useLiveTrips';
 import { useLocating } from '../hooks/useLocating';
 import { AccountScreen } from '../screens/AccountScreen';
+import { useUnansweredRequest } from '../hooks/useNewTrip';
 import { usePushNotices } from '../hooks/usePushNotices';
 import { HomeMapScreen } from '../screens/HomeMapScreen';
 import { TripsScreen } from '../screens/TripsScreen';
@@ -44,6 +45,7 @@ export function TabScreens() {
   useLocating();
   useKeptHistory();
   useLiveTrips();
+  useUnansweredRequest();
   usePushNotices();
   useLanguageOnServer();
   // So that Ride options waits for its fares alone.
