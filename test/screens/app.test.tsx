@@ -1,11 +1,12 @@
 import { expect, jest, test } from '@jest/globals';
+import { Refused } from '@ohtli/contract';
 import { eraseCache, queryCache } from '@ohtli/passenger/api/cache';
 import * as labels from '@ohtli/passenger/utils/labels';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { NativeModules, Platform, Text } from 'react-native';
 import MapView, { Polyline } from 'react-native-maps';
-import { quote, trip, tripSummary } from '../stand-ins/samples';
+import { idOf, quote, trip, tripSummary } from '../stand-ins/samples';
 import {
   chooseDestination,
   mounted,
@@ -14,6 +15,10 @@ import {
   signedInPhone,
   type,
 } from './support/phone';
+
+const refusing = (status, code) => () => {
+  throw new Refused(status, { code, message: code });
+};
 
 async function request() {
   await press(/Continue · \$73/);
@@ -94,6 +99,25 @@ test("a booking from Madrid, on the phone's own picker, whose reply is lost", as
   await request();
   await sees("It's booked.");
   await sees(/Jul 15, 8:00/);
+});
+
+test('a quote that the server has forgotten is renewed for her to confirm', async () => {
+  const { backend } = await signedInPhone();
+  await chooseDestination();
+  await press(/Continue · \$73/);
+  const fresh = { ...quote, id: idOf(30), fare: 8100 };
+  backend.replies.createQuotes = {
+    ...backend.replies.createQuotes,
+    quotes: [fresh],
+  };
+  backend.replies.requestTrip = refusing(404, 'not_found');
+  await press('Request');
+  await sees('$81');
+
+  backend.replies.requestTrip = trip;
+  await press(/\$81/);
+  await sees('Finding your driver');
+  expect(backend.received.requestTrip.quoteId).toBe(fresh.id);
 });
 
 test('each screen of a ride waits on one request at most', async () => {

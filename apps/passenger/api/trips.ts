@@ -1,5 +1,4 @@
-// Quotes and trips. Whatever brings a trip, an older version never replaces a
-// newer one.
+// Her trips. Whatever brings one, an older version never replaces a newer.
 import {
   hasEnded,
   isLive,
@@ -17,16 +16,6 @@ import { recentPlacesQuery } from './places';
 
 /** Every list of trips has a key that starts with this. */
 export const TRIP_LISTS = ['trips'];
-
-export const quotesQuery = (ride: InputOf<'createQuotes'>) =>
-  queryOptions({
-    queryKey: ['quotes', ride],
-    queryFn: () => call('createQuotes', ride),
-    // Fares never change under her finger, and are never reused for a later ride.
-    staleTime: Infinity,
-    refetchOnReconnect: true,
-    gcTime: 0,
-  });
 
 export const liveTripsQuery = queryOptions({
   ...kept,

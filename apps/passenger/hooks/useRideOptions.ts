@@ -8,7 +8,7 @@ import {
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { cityQuery } from '../api/places';
-import { quotesQuery } from '../api/trips';
+import { quotesQuery } from '../api/quotes';
 import { useIsOffline } from '../store/connection';
 import { useRideDraft } from '../store/ride';
 import type { Routes } from '../types/routes';
