@@ -54,6 +54,9 @@ test("a whole ride, on the phone's own map", async () => {
   await sees('15 min to go');
   await play('completed');
   await press('5 stars', 'radio');
+  // Her rating was saved, and its reply lost.
+  backend.replies.getTrip = backend.replies.rateTrip;
+  backend.replies.rateTrip = refusing(409, 'already_rated');
   await press('Send rating');
   await sees('Where to?');
   expect(backend.received.rateTrip).toMatchObject({ id: trip.id, rating: 5 });

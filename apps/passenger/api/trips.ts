@@ -10,6 +10,7 @@ import {
 import { queryOptions } from '@tanstack/react-query';
 import { notePosition, resetPosition } from '../store/positions';
 import { useRideBookmark } from '../store/ride';
+import { isRefusal } from '../utils/failures';
 import { kept, queryCache } from './cache';
 import { call } from './client';
 import { recentPlacesQuery } from './places';
@@ -105,5 +106,13 @@ export async function requestTrip(
 export const cancelTrip = async (input: InputOf<'cancelTrip'>): Promise<Trip> =>
   keepTrip(await call('cancelTrip', input));
 
-export const rateTrip = async (input: InputOf<'rateTrip'>): Promise<Trip> =>
-  keepTrip(await call('rateTrip', input));
+export async function rateTrip(input: InputOf<'rateTrip'>): Promise<void> {
+  try {
+    keepTrip(await call('rateTrip', input));
+  } catch (error) {
+    if (!isRefusal(error, 'already_rated')) throw error;
+    // This same rating may have been saved, and its reply lost.
+    const { rating } = keepTrip(await call('getTrip', { id: input.id }));
+    if (rating !== input.rating) throw error;
+  }
+}
