@@ -46,7 +46,10 @@ test("a whole ride, on the phone's own map", async () => {
     longitude: trip.pickup.lng,
   });
 
+  // She is told on any screen, with no push vendor.
+  await press('Back');
   await play('arrived');
+  await press('Driver arrived');
   await sees('Your driver is here');
   await play('started');
   // An event that arrives late changes nothing.

@@ -51,12 +51,26 @@ function unlistBooking({ id, status }: Trip): boolean {
   return true;
 }
 
+const statusListeners = new Set<(trip: Trip) => void>();
+
+/** Reports each step of a live trip, until the returned function is called. */
+export function onStatusChange(listener: (trip: Trip) => void): () => void {
+  statusListeners.add(listener);
+  return () => void statusListeners.delete(listener);
+}
+
+function reportStep({ status: before }: Trip, trip: Trip): void {
+  if (before !== trip.status && (isLive(before) || isLive(trip.status)))
+    statusListeners.forEach((listener) => listener(trip));
+}
+
 /** The newer of this trip and the cached one, with what depends on it updated. */
 function reconcile(trip: Trip): Trip {
   const known = queryCache.getQueryData<Trip>(tripKey(trip.id));
   if (known && known.version > trip.version) return known;
   if (known?.version !== trip.version) resetPosition(trip);
   else if (trip.position) notePosition(trip.position);
+  if (known) reportStep(known, trip);
 
   const wasLive = queryCache
     .getQueryData(liveTripsQuery.queryKey)

@@ -1,19 +1,36 @@
-// Tells a change in the trip to screen readers, and the good ones to her hand.
-import type { TripStatus, TripSummary } from '@ohtli/contract';
+// Tells a change in a trip to screen readers, and the good ones to her hand,
+// whichever screen she is on.
+import type { Trip, TripStatus } from '@ohtli/contract';
 import * as Haptics from 'expo-haptics';
-import { useEffect, useRef } from 'react';
+import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
+import { onStatusChange } from '../api/trips';
+import { useRideBookmark } from '../store/ride';
 import { statusName } from '../utils/labels';
+import { toastLeading } from '../utils/toast';
+import { useScreens } from './useScreens';
 
 const TAPPED: TripStatus[] = ['driver_assigned', 'driver_arrived'];
+/** She must act on these, and is sent no text while the app is open. */
+const PRESSING: TripStatus[] = [
+  'driver_arrived',
+  'no_driver',
+  'cancelled_by_driver',
+];
 
-export function useTripCues(trip?: TripSummary): void {
-  const told = useRef(trip?.status);
+export function useTripCues(): void {
+  const screens = useScreens();
   useEffect(() => {
-    const before = told.current;
-    told.current = trip?.status;
-    if (!trip || !before || before === trip.status) return;
-    AccessibilityInfo.announceForAccessibility(statusName(trip));
-    if (TAPPED.includes(trip.status)) void Haptics.notificationAsync();
-  }, [trip]);
+    function cue(trip: Trip) {
+      const { id: tripId, status } = trip;
+      AccessibilityInfo.announceForAccessibility(statusName(trip));
+      if (TAPPED.includes(status)) void Haptics.notificationAsync();
+      const onScreen = useRideBookmark.getState().openTripId === tripId;
+      if (PRESSING.includes(status) && !onScreen)
+        toastLeading(statusName(trip), () =>
+          screens.startOver('Trip', { tripId })
+        );
+    }
+    return onStatusChange(cue);
+  }, [screens]);
 }

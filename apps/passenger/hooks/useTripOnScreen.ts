@@ -8,7 +8,6 @@ import { useRideBookmark } from '../store/ride';
 import { toastDone } from '../utils/toast';
 import { useScreens } from './useScreens';
 import { useTrip } from './useTrip';
-import { useTripCues } from './useTripCues';
 
 export function useTripOnScreen(tripId: string) {
   const { t } = useTranslation();
@@ -16,7 +15,6 @@ export function useTripOnScreen(tripId: string) {
   const focused = useIsFocused();
   const query = useTrip(tripId);
   const { status, cancelFee = 0 } = query.data ?? {};
-  useTripCues(query.data);
 
   useEffect(() => {
     useRideBookmark.setState({ openTripId: tripId });

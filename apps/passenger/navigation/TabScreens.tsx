@@ -13,6 +13,7 @@ import { useLocating } from '../hooks/useLocating';
 import { AccountScreen } from '../screens/AccountScreen';
 import { useUnansweredRequest } from '../hooks/useNewTrip';
 import { usePushNotices } from '../hooks/usePushNotices';
+import { useTripCues } from '../hooks/useTripCues';
 import { HomeMapScreen } from '../screens/HomeMapScreen';
 import { TripsScreen } from '../screens/TripsScreen';
 import type { TabRoutes } from '../types/routes';
@@ -46,6 +47,7 @@ export function TabScreens() {
   useKeptHistory();
   useLiveTrips();
   useUnansweredRequest();
+  useTripCues();
   usePushNotices();
   useLanguageOnServer();
   // So that Ride options waits for its fares alone.
