@@ -30,7 +30,12 @@ test('reopening the app returns to the code, the profile and the ride', async ({
   server,
 }) => {
   const phone = newPhone();
+  const mistyped = newPhone();
   await app.open();
+  await app.field('Your mobile number').fill(mistyped);
+  await app.press('Send code');
+  await app.press('Back');
+  await expect(app.field('Your mobile number')).toHaveValue(mistyped);
   await app.field('Your mobile number').fill(phone);
   await app.press('Send code');
   await app.sees('Enter your code');

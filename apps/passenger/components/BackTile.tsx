@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { GlyphButton } from './GlyphButton';
 
-export function BackTile({ onPress }: { onPress?: () => void }) {
+export function BackTile() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
@@ -11,7 +11,7 @@ export function BackTile({ onPress }: { onPress?: () => void }) {
       tile
       icon="chevron-back"
       label={t('common.back')}
-      onPress={onPress ?? navigation.goBack}
+      onPress={navigation.goBack}
     />
   );
 }

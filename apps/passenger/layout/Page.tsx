@@ -9,8 +9,7 @@ import { useBottomGap } from './useBottomGap';
 
 interface Props {
   title?: string;
-  /** True for the usual way back, or what to do instead. */
-  back?: boolean | (() => void);
+  back?: boolean;
   /** Stays above the keyboard and the home bar. */
   actions?: ReactNode;
   /** False when the content is a list that scrolls and pads itself. */
@@ -37,7 +36,7 @@ export function Page({
         style={{ paddingTop: top + 16 }}
         className="flex-row items-center gap-3 px-5 pb-2"
       >
-        {back && <BackTile onPress={back === true ? undefined : back} />}
+        {back && <BackTile />}
         {title !== undefined && (
           <Txt kind={back ? 'heading' : 'title'} className="flex-1">
             {title}

@@ -14,19 +14,17 @@ import { useColours, useScheme } from '../themes/useColours';
 import { SignedInScreens } from './SignedInScreens';
 import { Stack, STACK_OPTIONS } from './stack';
 
+const giveUpOnCode = () => void useSession.setState({ awaitedCode: null });
+
 function SignedOutScreens() {
-  const awaitingCode = useSession(({ awaitedCode }) => awaitedCode !== null);
   return (
     <Stack.Navigator screenOptions={STACK_OPTIONS}>
-      {awaitingCode ? (
-        <Stack.Screen name="Code" component={CodeScreen} />
-      ) : (
-        <Stack.Screen
-          name="Welcome"
-          component={WelcomeScreen}
-          options={{ animationTypeForReplace: 'pop' }}
-        />
-      )}
+      <Stack.Screen name="Welcome" component={WelcomeScreen} />
+      <Stack.Screen
+        name="Code"
+        component={CodeScreen}
+        listeners={{ beforeRemove: giveUpOnCode }}
+      />
     </Stack.Navigator>
   );
 }
@@ -55,8 +53,10 @@ function HerScreens() {
   );
 }
 
-/** The trip that was on screen when the app closed. */
+/** The code entry, or the trip, that was on screen when the app closed. */
 function whereSheLeftOff() {
+  if (useSession.getState().awaitedCode)
+    return { routes: [{ name: 'Welcome' }, { name: 'Code' }] };
   const tripId = useRideBookmark.getState().openTripId;
   return tripId
     ? { routes: [{ name: 'Tabs' }, { name: 'Trip', params: { tripId } }] }

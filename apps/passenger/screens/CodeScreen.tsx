@@ -21,7 +21,7 @@ export function CodeScreen() {
   );
   return (
     <Page
-      back={() => useSession.setState({ awaitedCode: null })}
+      back
       actions={<SubmitButton label={t('signIn.verify')} form={form} />}
     >
       <Txt kind="title">{t('signIn.codeTitle')}</Txt>

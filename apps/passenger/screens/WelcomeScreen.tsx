@@ -9,13 +9,14 @@ import { LanguageSwitch } from '../sections/sign-in/LanguageSwitch';
 import { Masthead } from '../sections/sign-in/Masthead';
 import { PhoneEntry } from '../sections/sign-in/PhoneEntry';
 import { PrivacyLink } from '../sections/sign-in/PrivacyLink';
+import type { ScreenProps } from '../types/routes';
 
-export function WelcomeScreen() {
+export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
   const { t } = useTranslation();
   const form = useCheckedForm(
     accountEndpoints.requestCode.input,
     { phone: '' },
-    ({ phone }) => askForCode(phone)
+    ({ phone }) => askForCode(phone).then(() => navigation.navigate('Code'))
   );
   return (
     <Page
