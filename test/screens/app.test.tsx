@@ -6,7 +6,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { NativeModules, Platform, Text } from 'react-native';
 import MapView, { Polyline } from 'react-native-maps';
-import { idOf, quote, trip, tripSummary } from '../stand-ins/samples';
+import { idOf, quote, trip, tripSummary, user } from '../stand-ins/samples';
 import {
   chooseDestination,
   mounted,
@@ -124,6 +124,17 @@ test('a quote that the server has forgotten is renewed for her to confirm', asyn
   await press(/\$81/);
   await sees('Finding your driver');
   expect(backend.received.requestTrip.quoteId).toBe(fresh.id);
+});
+
+test('she can sign out before she has a profile', async () => {
+  const { backend } = await signedInPhone();
+  backend.replies.getProfile = { ...user, name: '' };
+  await queryCache.invalidateQueries({ queryKey: ['profile'] });
+  await sees('Set up your profile');
+  await press('Sign out');
+  await sees('Sign out?');
+  await fireEventAsync.press((await sees('Sign out')).at(-1));
+  await sees('Send code');
 });
 
 test('each screen of a ride waits on one request at most', async () => {

@@ -5,6 +5,7 @@ import { profileQuery } from '../api/account';
 import { Loaded } from '../components/Loaded';
 import { Page } from '../layout/Page';
 import { CodeScreen } from '../screens/CodeScreen';
+import { DeleteAccountScreen } from '../screens/DeleteAccountScreen';
 import { ProfileSetupScreen } from '../screens/ProfileSetupScreen';
 import { WelcomeScreen } from '../screens/WelcomeScreen';
 import { SafetyWatch } from '../sections/safety/SafetyWatch';
@@ -49,6 +50,7 @@ function HerScreens() {
   return (
     <Stack.Navigator screenOptions={STACK_OPTIONS}>
       <Stack.Screen name="ProfileSetup" component={ProfileSetupScreen} />
+      <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
     </Stack.Navigator>
   );
 }

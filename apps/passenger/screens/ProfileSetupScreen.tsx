@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { SubmitButton } from '../components/SubmitButton';
 import { useProfileForm } from '../hooks/useProfileForm';
 import { Page } from '../layout/Page';
+import { WaysOut } from '../sections/account/WaysOut';
 import { EmergencyContacts } from '../sections/profile/EmergencyContacts';
 import { ProfileFields } from '../sections/profile/ProfileFields';
 
@@ -16,6 +17,7 @@ export function ProfileSetupScreen() {
     >
       <ProfileFields form={form} />
       <EmergencyContacts />
+      <WaysOut />
     </Page>
   );
 }
