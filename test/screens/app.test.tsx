@@ -57,6 +57,9 @@ test("a whole ride, on the phone's own map", async () => {
   await sees('15 min to go');
   await play('completed');
   await press('5 stars', 'radio');
+  await type('Comment (optional)', 'Very kind');
+  await press('Not now');
+  await press('Keep writing');
   // Her rating was saved, and its reply lost.
   backend.replies.getTrip = backend.replies.rateTrip;
   backend.replies.rateTrip = refusing(409, 'already_rated');

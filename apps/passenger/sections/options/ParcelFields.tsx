@@ -1,5 +1,7 @@
 // Who receives the package, and what the driver should know of it.
+import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { DiscardGuard } from '../../components/DiscardGuard';
 import { Field } from '../../components/Field';
 import { Txt } from '../../components/Txt';
 import type { useRideOptions } from '../../hooks/useRideOptions';
@@ -11,6 +13,8 @@ export function ParcelFields({
 }) {
   const { t } = useTranslation();
   const { control } = form;
+  // Under Confirm, this screen closes because the package has been requested.
+  const unsaved = useIsFocused() && form.unsaved;
   return (
     <>
       <Field
@@ -33,6 +37,7 @@ export function ParcelFields({
         label={t('ride.parcelNotes')}
       />
       <Txt kind="secondary">{t('ride.recipientHint')}</Txt>
+      <DiscardGuard form={{ unsaved }} />
     </>
   );
 }

@@ -1,8 +1,9 @@
 // One to five stars, and a comment if she likes.
 import { firstName, type TripSummary } from '@ohtli/contract';
-import { useController } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { DiscardGuard } from '../../components/DiscardGuard';
 import { Field, FieldFault } from '../../components/Field';
 import { Glyph } from '../../components/Glyph';
 import { Panel } from '../../components/Panel';
@@ -16,8 +17,10 @@ interface Props {
   form: ReturnType<typeof useRatingForm>;
 }
 
-export function RatingFields({ trip, form: { control } }: Props) {
+export function RatingFields({ trip, form }: Props) {
   const { t } = useTranslation();
+  const { control } = form;
+  const comment = useWatch({ control, name: 'comment' });
   const { field, fieldState } = useController({ control, name: 'rating' });
   const question = t('trip.howWasIt', {
     name: firstName(trip.driver?.name ?? ''),
@@ -59,6 +62,7 @@ export function RatingFields({ trip, form: { control } }: Props) {
         label={t('trip.comment')}
         multiline
       />
+      <DiscardGuard form={{ unsaved: form.unsaved && !!comment }} />
     </Panel>
   );
 }
