@@ -1,12 +1,20 @@
 import { expect, jest, test } from '@jest/globals';
 import { Refused } from '@ohtli/contract';
 import { eraseCache, queryCache } from '@ohtli/passenger/api/cache';
+import { useRideDraft } from '@ohtli/passenger/store/ride';
 import * as labels from '@ohtli/passenger/utils/labels';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { NativeModules, Platform, Text } from 'react-native';
 import MapView, { Polyline } from 'react-native-maps';
-import { idOf, quote, trip, tripSummary, user } from '../stand-ins/samples';
+import {
+  idOf,
+  NOW,
+  quote,
+  trip,
+  tripSummary,
+  user,
+} from '../stand-ins/samples';
 import {
   chooseDestination,
   mounted,
@@ -110,10 +118,15 @@ test("a booking from Madrid, on the phone's own picker, whose reply is lost", as
   await sees(/Jul 15, 8:00/);
 });
 
-test('a quote that the server has forgotten is renewed for her to confirm', async () => {
+test('a time that has passed is dropped, and a forgotten quote is renewed', async () => {
   const { backend } = await signedInPhone();
+  const pickup = { ...trip.pickup, address: 'Colima 200' };
+  useRideDraft.setState({ pickup, scheduledFor: NOW });
+  await sees('Colima 200');
   await chooseDestination();
   await press(/Continue · \$73/);
+  expect(backend.received.createQuotes.scheduledFor).toBeNull();
+
   const fresh = { ...quote, id: idOf(30), fare: 8100 };
   backend.replies.createQuotes = {
     ...backend.replies.createQuotes,

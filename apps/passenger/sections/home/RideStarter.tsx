@@ -3,8 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ActionButton } from '../../components/ActionButton';
 import { Glyph } from '../../components/Glyph';
+import { MenuRow } from '../../components/Menu';
 import { Tap } from '../../components/Tap';
 import { Txt } from '../../components/Txt';
+import { useLapsingSchedule } from '../../hooks/useLapsingSchedule';
 import { usePickup } from '../../hooks/usePickup';
 import { useScreens } from '../../hooks/useScreens';
 import { useIsOffline } from '../../store/connection';
@@ -16,10 +18,11 @@ import { NoLocation, NotServedHere } from './PickupObstacles';
 export function RideStarter() {
   const { t } = useTranslation();
   const screens = useScreens();
-  const { spot, city, outside } = usePickup();
+  const { spot, chosen, city, outside } = usePickup();
   const status = useWhereabouts(({ status }) => status);
   const offline = useIsOffline();
   const start = () => screens.navigate('Search', { stop: 'dropoff' });
+  useLapsingSchedule();
 
   if (offline || outside) {
     return (
@@ -34,6 +37,14 @@ export function RideStarter() {
 
   return (
     <View className="gap-1">
+      {chosen && (
+        <MenuRow
+          icon="navigate-outline"
+          title={t('ride.pickup')}
+          detail={chosen.address}
+          onPress={() => screens.navigate('Search', { stop: 'pickup' })}
+        />
+      )}
       <View className="flex-row items-center rounded-choice bg-well pr-1.5">
         <Tap
           onPress={start}
