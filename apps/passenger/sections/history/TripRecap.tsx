@@ -1,10 +1,9 @@
 // A past trip: its route on a map, its two ends, and who drove.
-import { decodeLine, spacedPhone, type TripSummary } from '@ohtli/contract';
+import { decodeLine, type TripSummary } from '@ohtli/contract';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { ListRow } from '../../components/ListRow';
 import { Panel } from '../../components/Panel';
+import { ParcelRecipient } from '../../components/RideParticulars';
 import { RouteStops } from '../../components/RouteStops';
 import { useServices } from '../../contexts/services';
 import { DriverRow } from '../trip/DriverRow';
@@ -33,21 +32,13 @@ function RoutePicture({ trip: { pickup, dropoff }, polyline = '' }: Props) {
 }
 
 export function TripRecap({ trip, polyline }: Props) {
-  const { t } = useTranslation();
-  const { parcelRecipientName: name, parcelRecipientPhone: phone } = trip;
   return (
     <>
       <RoutePicture trip={trip} polyline={polyline} />
       <Panel>
         <TripHeadline trip={trip} />
         <RouteStops ride={trip} />
-        {phone !== null && (
-          <ListRow
-            icon="cube-outline"
-            title={t('history.recipient', { name })}
-            detail={spacedPhone(phone)}
-          />
-        )}
+        <ParcelRecipient parcel={trip} />
       </Panel>
       <DriverRow trip={trip} />
     </>
