@@ -19,6 +19,7 @@ import {
   chooseDestination,
   mounted,
   press,
+  pressInDialog,
   sees,
   signedInPhone,
   type,
@@ -102,7 +103,7 @@ test("a booking from Madrid, on the phone's own picker, whose reply is lost", as
   await chooseDestination();
   await press('Schedule: choose when');
   await pickOnTheSystemPicker('2027-07-15', '08:00');
-  await press('Schedule');
+  await pressInDialog('Schedule');
   await waitFor(() =>
     expect(backend.received.createQuotes).toMatchObject({ scheduledFor })
   );
@@ -149,7 +150,7 @@ test('she can sign out before she has a profile', async () => {
   await sees('Set up your profile');
   await press('Sign out');
   await sees('Sign out?');
-  await fireEventAsync.press((await sees('Sign out')).at(-1));
+  await pressInDialog('Sign out');
   await sees('Send code');
 });
 

@@ -42,6 +42,11 @@ export async function press(name, role = 'button') {
   );
 }
 
+/** For an action with the same words as the button that opened its dialog. */
+export async function pressInDialog(text) {
+  await fireEventAsync.press((await sees(text)).at(-1));
+}
+
 export async function type(label, text) {
   await fireEventAsync.changeText(
     await find(() => screen.getByLabelText(label)),
