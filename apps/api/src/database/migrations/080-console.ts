@@ -39,6 +39,9 @@ create function search_key(typed text) returns text
 -- In a database that is not UTF-8 it fails: better now than during a ride.
 select search_key('A12-BCD');
 
+create index on drivers (search_key(name), id);
+create index on offers (driver_id, trip_id) where status = 'accepted';
+create index on safety_alerts (raised_at, id);
 create index on trips (serial);
 create index on trips (status, serial) where status <> 'completed';
 create index on trips (driver_id, serial) where driver_id is not null;

@@ -20,12 +20,17 @@ const DRIVER_AT_THE_TIME = `
   select driver_id from trip_events
   where trip_id = a.trip_id and at <= a.raised_at order by version desc limit 1`;
 
+// Narrows the search to trips that an index finds.
+const TRIPS_TAKEN_BY = `
+  select trip_id from offers where status = 'accepted' and driver_id =`;
+
 export const searchAlerts = (db: Db, search: Parsed<'findAlerts'>) =>
   readPage<Dated<ListedAlert>>(
     db,
     ALERTS,
     [
       ['a.trip_id = ?', search.tripId],
+      [`a.trip_id in (${TRIPS_TAKEN_BY} ?)`, search.driverId],
       [`(${DRIVER_AT_THE_TIME}) = ?`, search.driverId],
     ],
     search
