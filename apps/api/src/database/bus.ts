@@ -25,7 +25,8 @@ const CHANNEL = 'ohtli';
 const BATCH_MS = 25;
 // PostgreSQL refuses a payload of 8,000 bytes.
 const PAYLOAD_BYTES = 7800;
-const NOTIFY = `select pg_notify('${CHANNEL}', unnest($1::text[]))`;
+// One payload a line, which spares escaping every quote of its JSON.
+const NOTIFY = `select pg_notify('${CHANNEL}', string_to_table($1, chr(10)))`;
 
 export class Bus {
   private readonly id = randomUUID();
@@ -67,7 +68,7 @@ export class Bus {
     tx: Tx
   ): Promise<void> {
     const message = JSON.stringify([topic, payload]);
-    await this.db.rows(NOTIFY, [[this.envelope([message])]], tx);
+    await this.db.rows(NOTIFY, [this.envelope([message])], tx);
     tx.afterCommit(() => void this.local.emit(topic, payload));
   }
 
@@ -102,7 +103,8 @@ export class Bus {
       room -= size;
     }
     this.outbox = [];
-    await this.db.rows(NOTIFY, [batches.map((batch) => this.envelope(batch))]);
+    const lines = batches.map((batch) => this.envelope(batch));
+    await this.db.rows(NOTIFY, [lines.join('\n')]);
   }
 
   private async listen(): Promise<void> {

@@ -25,11 +25,12 @@ export class Leg {
     const { alongM, offM } = this.path.locate(fix, this.lastAlongM);
     this.lastAlongM = alongM;
     const left = this.path.lengthM && 1 - alongM / this.path.lengthM;
+    // The spread comes last: fields added after one cost V8 several times more.
     const position = {
-      ...fix,
       tripId: this.tripId,
       distanceM: Math.round(this.route.distanceM * left),
       etaS: Math.round(this.route.durationS * left),
+      ...fix,
     };
     return { position, offM };
   }
