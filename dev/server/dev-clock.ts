@@ -16,6 +16,15 @@ export async function restoreClock(db: Db, clock: MovableClock): Promise<void> {
   clock.aheadS = kept?.ahead ?? 0;
 }
 
+/** A jump is not a driver's silence, so each was last heard that much later. */
+export async function excuseSilence(db: Db, seconds: number): Promise<void> {
+  await db.rows(
+    `update driver_positions set heard_at = heard_at + make_interval(secs => $1)
+     where driver_id in (select driver_id from driver_positions order by 1 for update)`,
+    [seconds]
+  );
+}
+
 /** Resolves after what fell due has run. */
 export async function advanceClock(
   server: OhtliServer,
@@ -23,13 +32,8 @@ export async function advanceClock(
   seconds: number
 ): Promise<void> {
   const { db, tracker } = server.ctx;
-  // The jump is not a driver's silence, so each was last heard that much later.
   await tracker.save();
-  await db.rows(
-    `update driver_positions set heard_at = heard_at + make_interval(secs => $1)
-     where driver_id in (select driver_id from driver_positions order by 1 for update)`,
-    [seconds]
-  );
+  await excuseSilence(db, seconds);
   await db.rows('update dev_clock set ahead = $1', [clock.aheadS + seconds]);
   clock.aheadS += seconds;
   // Nor did a car that is being driven stand still through it.
