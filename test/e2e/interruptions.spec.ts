@@ -173,7 +173,8 @@ test('she drops a pin on the map, and it is named for the driver', async ({
   await app.press('Choose on the map');
   await expect(app.button('Confirm destination')).toBeEnabled();
 
-  const named = page.waitForResponse('**/places/at?*');
+  // She starts south of latitude 19.42, and drags the pin well north of it.
+  const named = page.waitForResponse('**/places/at?lat=19.4{2,3}*');
   await page.mouse.move(300, 150);
   await page.mouse.down();
   await page.mouse.move(60, 480, { steps: 10 });

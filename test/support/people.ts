@@ -105,8 +105,12 @@ export async function newDriver(
 
 /** Between tests, so that no trip or driver of one is matched in the next. */
 export async function clearTheStreets({ ctx }: TestServer) {
-  await ctx.db.rows(
-    'update trips set dispatch_at = null where dispatch_at is not null'
-  );
+  // A driver who fell silent, or a booking that fell due, would start a search.
+  await ctx.db.rows(`
+    update driver_positions set heard_at = heard_at + interval '1 year'
+    where driver_id in (select driver_id from trips where ended_at is null)`);
+  await ctx.db.rows(`
+    update trips set dispatch_at = null, deadline_at = null
+    where status in ('searching', 'scheduled')`);
   await ctx.db.rows('update drivers set online = false');
 }
