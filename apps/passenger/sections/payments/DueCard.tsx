@@ -7,8 +7,8 @@ import { View } from 'react-native';
 import { addableKindsQuery } from '../../api/payments';
 import { ActionButton } from '../../components/ActionButton';
 import { Panel } from '../../components/Panel';
-import { Pill } from '../../components/Pill';
 import { Txt } from '../../components/Txt';
+import { DuePill } from './DuePill';
 import { PayDueDialog } from './PayDueDialog';
 import { TransferInstructions } from './TransferInstructions';
 
@@ -40,11 +40,7 @@ export function DueCard({ due, when }: Props) {
     <Panel>
       <View className="flex-row items-center gap-3">
         <View aria-live="polite" className="flex-1 gap-1">
-          <Pill
-            look={owed ? 'bad' : 'waiting'}
-            icon={owed ? 'alert-circle' : 'time-outline'}
-            label={t(`payments.due.${due.state}`)}
-          />
+          <DuePill due={due} />
           {when !== undefined && <Txt kind="secondary">{when}</Txt>}
         </View>
         <Txt kind="lead">{amount}</Txt>
