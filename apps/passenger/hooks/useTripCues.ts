@@ -14,6 +14,7 @@ const TAPPED: TripStatus[] = ['driver_assigned', 'driver_arrived'];
 /** She must act on these, and is sent no text while the app is open. */
 const PRESSING: TripStatus[] = [
   'driver_arrived',
+  'completed',
   'no_driver',
   'cancelled_by_driver',
 ];

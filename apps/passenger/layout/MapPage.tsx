@@ -108,7 +108,10 @@ export function MapPage({ map, controls, actions, tall, children }: Props) {
             accessibilityRole="none"
             accessibilityLabel={null}
           >
-            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+            <BottomSheetScrollView
+              tabIndex={0}
+              keyboardShouldPersistTaps="handled"
+            >
               <View
                 style={{ paddingBottom: bottomGap + 12 }}
                 className="min-h-20 gap-3 px-5"
