@@ -92,6 +92,7 @@ test.describe('from a phone set to Madrid', () => {
     const ana = await app.openSignedIn();
     await app.chooseDestination();
     await app.press('Schedule: choose when');
+    await app.sees("not your phone's (Madrid)");
 
     await page.getByLabel('Day and time').fill(inMexicoCity(10).slice(0, 16));
     await app.sees('Book at least 30 minutes and at most 7 days ahead.');

@@ -6,6 +6,7 @@ export const es = {
   change: '{{when}}: elegir día y hora',
   title: '¿Cuándo te recogemos?',
   cityTime: 'Elige el día y la hora de {{city}}.',
+  notPhoneTime: 'Elige la hora de {{city}}, no la de tu celular ({{zone}}).',
   when: 'Día y hora',
   localTime: 'Hora local del punto de partida',
   promise:
@@ -22,6 +23,7 @@ export const en: typeof es = {
   change: '{{when}}: choose when',
   title: 'When should we come?',
   cityTime: 'Choose the day and time in {{city}}.',
+  notPhoneTime: "Choose the time in {{city}}, not your phone's ({{zone}}).",
   when: 'Day and time',
   localTime: 'Local time at the pickup',
   promise:

@@ -2,10 +2,18 @@
 import type { Moment, TripSummary } from '@ohtli/contract';
 import dayjs from 'dayjs';
 import 'dayjs/locale/es';
+import timezone from 'dayjs/plugin/timezone';
 import utc from 'dayjs/plugin/utc';
 import i18next, { t } from 'i18next';
 
 dayjs.extend(utc);
+dayjs.extend(timezone);
+
+/** `Madrid`: whose time the phone keeps, if its clock differs from a city's. */
+export function phoneZoneUnlike(utcOffsetMin: number): string | undefined {
+  if (dayjs().utcOffset() === utcOffsetMin) return undefined;
+  return dayjs.tz.guess().replace(/.*\//, '').replace(/_/g, ' ');
+}
 
 /** Read its fields as they are: they are the city's, though labelled UTC. */
 export const wallClock = (at: Moment, utcOffsetMin: number) =>

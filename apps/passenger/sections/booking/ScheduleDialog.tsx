@@ -16,7 +16,7 @@ import { Notice } from '../../components/Notice';
 import { useServices } from '../../contexts/services';
 import { useServerNow } from '../../hooks/useServerNow';
 import { useRideDraft } from '../../store/ride';
-import { wallClock } from '../../utils/city-time';
+import { phoneZoneUnlike, wallClock } from '../../utils/city-time';
 
 const QUARTER_MS = 15 * 60_000;
 
@@ -36,6 +36,7 @@ export function ScheduleDialog({
   const [wallTime, setWallTime] = useState(() =>
     wallTimeAt(city, useRideDraft.getState().scheduledFor ?? inAboutAnHour(now))
   );
+  const zone = phoneZoneUnlike(city.utcOffsetMin);
   const instant = instantOf(city, wallTime);
   const bookable = instant !== null && isBookable(instant, now);
   const dayOf = (aheadS: number) =>
@@ -49,7 +50,10 @@ export function ScheduleDialog({
   return (
     <DialogShell
       title={t('booking.title')}
-      text={t('booking.cityTime', { city: city.name })}
+      text={t(zone ? 'booking.notPhoneTime' : 'booking.cityTime', {
+        city: city.name,
+        zone,
+      })}
       actions={[
         {
           label: t('booking.schedule'),
