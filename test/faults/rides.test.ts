@@ -140,7 +140,7 @@ test(`${RIDES} rides under faults lose nothing (seed ${SEED})`, async (t) => {
     console.log(`Round ${number + 1} of ${rounds.length} lost nothing`);
   }
 
-  const endings = await db.trips.count({ group: 'status' });
+  const endings = await db.trips.count({ group: ['status'] });
   const holds = await outside.paypal.holds();
   t.diagnostic(
     endings.map(({ status, count }) => `${count} ${status}`).join(', ')
