@@ -1,12 +1,11 @@
 import assert from 'node:assert/strict';
-import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { endpoints, HOUR_S } from '@ohtli/contract';
 import { consoleEndpoints } from '@ohtli/contract/console';
 import { TEST_OPERATOR } from '../../dev/demo/operator';
 import { refusal } from '../support/assertions';
 import { consoleClient, signedInOperator } from '../support/operator';
-import { clientOf, newDriver, newPassenger } from '../support/people';
+import { clientOf } from '../support/people';
 import { serverForFile } from '../support/suite';
 
 const server = await serverForFile({ PROXY_HOPS: '1' });
