@@ -136,6 +136,30 @@ test('after ten minutes of silence, a ride no longer blocks her', async () => {
   assert.equal((await ana.request()).status, 'searching');
 });
 
+test('a car that comes back and falls silent again alerts the operator again', async () => {
+  const driver = await newDriver(server);
+  const { id: tripId } = await searching();
+  await driver.driveTo('in_progress');
+  const { safetyAlerts } = server.ctx.db;
+  await staySilent(driver, 600);
+  await safetyAlerts.update({ resolvedAt: new Date() }, { where: { tripId } });
+  await staySilent(driver, 600);
+  assert.equal(await safetyAlerts.count({ where: { tripId } }), 1);
+
+  await driver.moveTo(SPOTS.roma);
+  await staySilent(driver, 600);
+  assert.equal(await safetyAlerts.count({ where: { tripId } }), 2);
+});
+
+test('a crowd of searches with no driver delays no other', async () => {
+  const forAVan = async () =>
+    (await newPassenger(server)).request({ code: 'van' });
+  await Promise.all(Array.from({ length: 45 }, forAVan));
+  const { id } = await searching();
+  await server.advance(1);
+  assert.equal((await offerNow(await newDriver(server))).tripId, id);
+});
+
 test("withdrawing a token closes the driver's socket and passes the offer on", async () => {
   const [near, far] = [
     await newDriver(server),

@@ -71,12 +71,17 @@ async function offerToNearest(ctx: Context, search: Search): Promise<boolean> {
 /** Looks for a driver for each trip whose turn it is. */
 export const offerTrips: Deadline = async (ctx) => {
   const now = ctx.clock.now();
-  const until = addSeconds(now, LOOK_AGAIN_S);
-  const searches = await claimSearches(ctx.db, now, until);
-  const offered = await Promise.all(
-    searches.map((search) => offerToNearest(ctx, search))
-  );
-  return offered.filter(Boolean).length;
+  let offered = 0;
+  // Trips with no driver near must not keep the ones behind them waiting.
+  for (;;) {
+    const until = addSeconds(ctx.clock.now(), LOOK_AGAIN_S);
+    const searches = await claimSearches(ctx.db, now, until);
+    if (searches.length === 0) return offered;
+    const made = await Promise.all(
+      searches.map((search) => offerToNearest(ctx, search))
+    );
+    offered += made.filter(Boolean).length;
+  }
 };
 
 /**

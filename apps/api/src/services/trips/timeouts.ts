@@ -46,7 +46,10 @@ export const dropSilentDrivers = silenceDeadline(
 );
 
 export const flagStalledRides = silenceDeadline(
-  `status = 'in_progress' and stalled_at is null
+  // Once for each silence: a car that came back may vanish again.
+  `status = 'in_progress'
+    and (stalled_at is null or stalled_at < (
+      select at from driver_positions where driver_id = trips.driver_id))
     and ${driverSilentFor(WAITS.silenceDuringRide)}`,
   async (ctx, trip, tx) => {
     await reviseTrip(ctx, trip, { stalledAt: ctx.clock.now() }, tx);
