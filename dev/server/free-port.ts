@@ -1,17 +1,19 @@
 // A port on loopback that nothing is using.
 import { once } from 'node:events';
-import { createServer, type AddressInfo } from 'node:net';
+import { createServer } from 'node:net';
 
-/** The `preferred` one if it is free, or else any. */
-export async function freePort(preferred = 0): Promise<number> {
+// A port stays unused until its server starts. Below the range that the system
+// hands out, and from a start of this process's own, no one takes it meanwhile.
+let next = 10_000 + (process.pid % 2000) * 10;
+
+/** The `preferred` one if it is free, or else another. */
+export async function freePort(preferred = next++): Promise<number> {
   const probe = createServer().listen(preferred, '127.0.0.1');
   try {
     await once(probe, 'listening');
-  } catch (error) {
-    if (preferred) return freePort();
-    throw error;
+  } catch {
+    return freePort();
   }
-  const { port } = probe.address() as AddressInfo;
   await once(probe.close(), 'close');
-  return port;
+  return preferred;
 }

@@ -17,6 +17,9 @@ export async function scratchEnvironment(overrides: Environment = {}) {
     environment: devEnvironment({
       DATABASE_URL,
       MAP_DIR,
+      // Whatever the developer has set, these stay on loopback and stand-ins.
+      HOST: undefined,
+      PAYPAL_API_URL: undefined,
       MAP_FILE: undefined,
       PUBLIC_URL: undefined,
       PORT: String(await freePort()),

@@ -1,4 +1,4 @@
-// The app with the phone's own map and picker, on the spec's two stand-ins.
+// The app with the phone's own map and picker, on canned replies and events.
 import { afterEach, jest } from '@jest/globals';
 import { forgetAccount } from '@ohtli/passenger/api/client';
 import { OhtliApp } from '@ohtli/passenger/App';
