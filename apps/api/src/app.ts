@@ -1,15 +1,15 @@
 // Builds the server from what an entry point hands it, and starts it.
 import { once } from 'node:events';
-import { createServer } from 'node:http';
 import { promisify } from 'node:util';
 import { SERVER_TIME_HEADER } from '@ohtli/contract';
 import cors from 'cors';
-import express, { type RequestHandler } from 'express';
+import express, { type Express, type RequestHandler } from 'express';
 import helmet from 'helmet';
 import type { WebSocketServer } from 'ws';
 import { Refusal } from './errors/refusal';
 import { reasonOf, SetupError } from './errors/setup-error';
 import { startJobs } from './jobs';
+import { httpServerFor } from './middleware/http-server';
 import { sendRefusal } from './middleware/refusals';
 import { requestLog } from './middleware/request-log';
 import { serveSockets } from './realtime/socket-server';
@@ -34,12 +34,12 @@ export interface OhtliServer {
   close(): Promise<void>;
 }
 
-function buildApp(
+function mountRoutes(
+  app: Express,
   ctx: Context,
   sockets: WebSocketServer,
   front?: RequestHandler
 ) {
-  const app = express();
   app
     .set('trust proxy', ctx.settings.PROXY_HOPS)
     .disable('etag')
@@ -58,12 +58,12 @@ function buildApp(
   app.use(consoleRoutes(ctx));
   app.use((_request, _response, next) => next(new Refusal('not_found')));
   app.use(sendRefusal(ctx.log));
-  return app;
 }
 
 export async function createOhtli(parts: ServerParts): Promise<OhtliServer> {
   const ctx = await openContext(parts);
-  const http = createServer();
+  const app = express();
+  const http = httpServerFor(app);
   const sockets = serveSockets(ctx, http);
 
   return {
@@ -71,7 +71,8 @@ export async function createOhtli(parts: ServerParts): Promise<OhtliServer> {
     runDue: startJobs(ctx),
     async listen(front) {
       const { HOST, PORT } = ctx.settings;
-      http.on('request', buildApp(ctx, sockets, front)).listen(PORT, HOST);
+      mountRoutes(app, ctx, sockets, front);
+      http.listen(PORT, HOST);
       await once(http, 'listening').catch((error: unknown) => {
         throw new SetupError(
           `Cannot listen (${reasonOf(error)}). Set PORT to a free port.`
