@@ -36,7 +36,8 @@ const SNAP_M = 400;
 
 // Calls run on libuv's four threads. One is left for files, DNS and gzip.
 const IN_FLIGHT = 3;
-const QUOTES_AT_ONCE = 2;
+// A quote makes two calls at once, which leaves one thread for dispatch.
+const QUOTES_AT_ONCE = 1;
 const MOST_WAITING = 200;
 
 /** Runs so many at once. Past a queue's worth, the rest are refused at once. */

@@ -11,6 +11,7 @@ import {
   type VehicleKind,
   type Measured,
 } from '@ohtli/contract';
+import { insertQuotes } from '../../database/queries/quotes';
 import { Refusal } from '../../errors/refusal';
 import { utcOffsetMin } from '../../utils/zones';
 import { describeCity } from '../cities/describe-city';
@@ -83,9 +84,9 @@ export async function quoteRide(ctx: Context, userId: string, ride: Ride) {
     etaS: cars.find((car) => car.vehicleTypeId === type.id)?.etaS ?? null,
     ...priced(type, route),
   }));
-  await ctx.db.quotes.bulkCreate(
-    quotes.map((quote) => ({ ...quote, ...emptyStreets })),
-    { returning: false }
+  await insertQuotes(
+    ctx.db,
+    quotes.map((quote) => ({ ...quote, ...emptyStreets }))
   );
   return { route, quotes, city: describeCity(city, now) };
 }
