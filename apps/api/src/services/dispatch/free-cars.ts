@@ -74,7 +74,8 @@ export async function carsAround(
   ctx: Context,
   near: LatLng
 ): Promise<NearbyCar[]> {
-  const types = ctx.cities.at(near)?.vehicleTypes ?? [];
+  const types = ctx.cities.at(near)?.vehicleTypes;
+  if (!types) return [];
   const search = {
     near,
     vehicleTypeIds: types.map(({ id }) => id),
