@@ -56,6 +56,12 @@ export default defineConfig(
     },
   },
   {
+    // Tests are not type-checked, so a missing import must be caught here.
+    files: ['test/**', '**/*.test.ts'],
+    languageOptions: { globals: globals.browser },
+    rules: { 'no-undef': 'error' },
+  },
+  {
     // Expo loads its configs as CommonJS.
     files: ['**/*.config.js', '**/*.cjs'],
     rules: { '@typescript-eslint/no-require-imports': 'off' },

@@ -109,8 +109,13 @@ export async function clearTheStreets({ ctx }: TestServer) {
   await ctx.db.rows(`
     update driver_positions set heard_at = heard_at + interval '1 year'
     where driver_id in (select driver_id from trips where ended_at is null)`);
-  await ctx.db.rows(`
-    update trips set dispatch_at = null, deadline_at = null
-    where status in ('searching', 'scheduled')`);
+  await ctx.db.trips.update(
+    { deadlineAt: null },
+    { where: { status: 'scheduled' } }
+  );
+  await ctx.db.trips.update(
+    { dispatchAt: null },
+    { where: { status: 'searching' } }
+  );
   await ctx.db.rows('update drivers set online = false');
 }
