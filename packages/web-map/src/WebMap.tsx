@@ -97,20 +97,22 @@ export function WebMap({
       fitted.getSize().y <= top + bottom + 2 * MARGIN
     )
       return;
-    movedByHand.current = false;
     fitted.fitBounds(L.latLngBounds(scene.frame), {
       paddingTopLeft: [MARGIN, top + MARGIN],
       paddingBottomRight: [MARGIN, bottom + MARGIN],
       maxZoom: CLOSEST_FIT,
       animate,
     });
+    movedByHand.current = false;
   });
 
-  const firstCentre = useRef(scene.frame[0] ?? { lat: 0, lng: 0 });
+  const firstScene = useRef(scene);
   useEffect(() => {
     if (!element.current) return;
     const created = L.map(element.current, {
-      center: firstCentre.current,
+      center: firstScene.current.frame[0] ?? { lat: 0, lng: 0 },
+      // A pin stays where she lets go of it.
+      inertia: !firstScene.current.onMoved,
       zoom: CLOSEST_FIT,
       minZoom: 4,
       maxZoom: 18,
@@ -120,6 +122,11 @@ export function WebMap({
       trackResize: false,
     });
     created.attributionControl.setPrefix(false);
+    // Not at her first touch: that ends the camera's own move, which isn't hers.
+    created.on(
+      'dragstart zoomstart keydown',
+      () => (movedByHand.current = true)
+    );
     created.on('moveend', () => reportCentre(created));
     // A screen under another has no size until it is shown again.
     const resizes = new ResizeObserver(() => {
@@ -169,20 +176,9 @@ export function WebMap({
   const carLayer = useMemo(() => map && new CarLayer(map), [map]);
   useEffect(() => carLayer?.show(cars ?? []), [carLayer, cars]);
 
-  const byHand = () => (movedByHand.current = true);
   const style = {
     background: MAP_PALETTES[scheme].land,
     '--covered': `${bottom}px`,
   } as CSSProperties;
-  return (
-    <div
-      ref={element}
-      className="web-map"
-      style={style}
-      onPointerMoveCapture={({ buttons }) => buttons && byHand()}
-      onDoubleClickCapture={byHand}
-      onWheelCapture={byHand}
-      onKeyDownCapture={byHand}
-    />
-  );
+  return <div ref={element} className="web-map" style={style} />;
 }
